@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const CORE_DIRECTORY = 'modules/keyboard/core';
+const HOST_DIRECTORY = 'dev/keyboard-host';
+const POM_PATHS = ['pom.xml', `${CORE_DIRECTORY}/pom.xml`, `${HOST_DIRECTORY}/pom.xml`];
+const SOURCE_DIRECTORIES = [
+  `${CORE_DIRECTORY}/src/main`,
+  `${CORE_DIRECTORY}/src/testFixtures`,
+  `${HOST_DIRECTORY}/src/main`,
+];
+const SOURCE_HASH_PATH = `${HOST_DIRECTORY}/target/sources.sha256`;
+
+function hashSources(): string {
+  const sourcePaths = SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true, encoding: 'utf8' })
+      .filter((relativePath) => relativePath.endsWith('.kt'))
+      .map((relativePath) => path.join(directory, relativePath)),
+  );
+  const hash = createHash('sha256');
+  for (const filePath of [...POM_PATHS, ...sourcePaths.sort()]) {
+    hash.update(path.resolve(filePath)).update(readFileSync(filePath));
+  }
+  return hash.digest('hex');
+}
+
+/** Compiles the core and the development host if their sources changed. Build output goes to standard error. */
+export async function buildHost(): Promise<void> {
+  const sourceHash = hashSources();
+  if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === sourceHash) return;
+  console.error('Compiling the Kotlin keyboard...');
+  rmSync(SOURCE_HASH_PATH, { force: true });
+  const maven = spawn('mvn', ['--quiet', 'compile'], { stdio: ['ignore', process.stderr, process.stderr] });
+  const [exitCode] = (await once(maven, 'exit')) as [number | null];
+  if (exitCode !== 0) throw new Error(`"mvn compile" failed with exitCode ${exitCode}`);
+  writeFileSync(SOURCE_HASH_PATH, sourceHash);
+}
+
+/** The arguments of `java` that run `mainClass`, a name relative to the host's package, after `buildHost`. */
+export function getJavaArguments(mainClass: string): string[] {
+  const dependencyClasspath = readFileSync(`${HOST_DIRECTORY}/target/classpath.txt`, 'utf8');
+  const classpath = [`${HOST_DIRECTORY}/target/classes`, dependencyClasspath].join(path.delimiter);
+  return ['-Dfile.encoding=UTF-8', '-classpath', classpath, `app.functionkeykeyboard.host.${mainClass}`];
+}
