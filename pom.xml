@@ -18,6 +18,7 @@
     <!-- The core uses only the Java 8 APIs that Android API 26 has. -->
     <jdk.release>1.8</jdk.release>
     <kotlin.compiler.daemon>false</kotlin.compiler.daemon>
+    <ktlint.arguments>-XX:TieredStopAtLevel=1 -jar target/linters/ktlint-cli-all.jar --relative modules/**/src/**/*.kt dev/**/src/**/*.kt</ktlint.arguments>
   </properties>
 
   <dependencies>
@@ -90,6 +91,10 @@
           <version>3.14.1</version>
         </plugin>
         <plugin>
+          <artifactId>maven-dependency-plugin</artifactId>
+          <version>3.8.1</version>
+        </plugin>
+        <plugin>
           <artifactId>maven-resources-plugin</artifactId>
           <version>3.3.1</version>
         </plugin>
@@ -104,5 +109,65 @@
         </plugin>
       </plugins>
     </pluginManagement>
+
+    <!-- Each linter embeds its own Kotlin compiler version, so each runs from its self-contained jar. -->
+    <plugins>
+      <plugin>
+        <artifactId>maven-dependency-plugin</artifactId>
+        <inherited>false</inherited>
+        <executions>
+          <execution>
+            <id>linters</id>
+            <configuration>
+              <artifactItems>
+                <artifactItem>
+                  <groupId>com.pinterest.ktlint</groupId>
+                  <artifactId>ktlint-cli</artifactId>
+                  <version>1.8.0</version>
+                  <classifier>all</classifier>
+                </artifactItem>
+                <artifactItem>
+                  <groupId>io.gitlab.arturbosch.detekt</groupId>
+                  <artifactId>detekt-cli</artifactId>
+                  <version>1.23.8</version>
+                  <classifier>all</classifier>
+                </artifactItem>
+              </artifactItems>
+              <outputDirectory>target/linters</outputDirectory>
+              <stripVersion>true</stripVersion>
+            </configuration>
+          </execution>
+        </executions>
+      </plugin>
+      <plugin>
+        <groupId>org.codehaus.mojo</groupId>
+        <artifactId>exec-maven-plugin</artifactId>
+        <version>3.6.4</version>
+        <inherited>false</inherited>
+        <configuration>
+          <executable>java</executable>
+        </configuration>
+        <executions>
+          <execution>
+            <id>ktlint</id>
+            <configuration>
+              <commandlineArgs>${ktlint.arguments}</commandlineArgs>
+            </configuration>
+          </execution>
+          <execution>
+            <id>ktlint-format</id>
+            <configuration>
+              <commandlineArgs>${ktlint.arguments} --format</commandlineArgs>
+            </configuration>
+          </execution>
+          <execution>
+            <id>detekt</id>
+            <configuration>
+              <commandlineArgs>-XX:TieredStopAtLevel=1 -jar target/linters/detekt-cli-all.jar --build-upon-default-config --config detekt.yml --input modules,dev</commandlineArgs>
+            </configuration>
+          </execution>
+        </executions>
+      </plugin>
+    </plugins>
   </build>
 </project>
