@@ -1,0 +1,14 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { PhoneDriver } from './PhoneDriver';
+
+export { expect };
+
+export const test = baseTest.extend<{ phone: PhoneDriver }>({
+  phone: async ({ page }, runTest) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await runTest(new PhoneDriver(page));
+    expect(pageErrors).toEqual([]);
+  },
+});
