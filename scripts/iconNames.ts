@@ -85,6 +85,8 @@ export const ICON_NAMES: readonly string[] = [
   'undo',
   'upload',
   'verified_user',
+  'vertical_align_bottom',
+  'vertical_align_top',
   'visibility_off',
   'volume_up',
   'warning',

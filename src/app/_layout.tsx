@@ -1,0 +1,4 @@
+export { RootLayout as default } from '../features/root/RootLayout';
+
+// Puts Home below a deep-linked screen in the stack.
+export const unstable_settings = { anchor: 'index' };

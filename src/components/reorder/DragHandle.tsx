@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { MIN_TOUCH_TARGET_DP } from '../../theme/tokens';
+import { Icon } from '../Icon';
+import { useReorderContext, type ReorderItem } from './ReorderContext';
+
+const DRAG_DELAY_MS = 150;
+
+/** Holding starts a drag; a tap opens the list's `MoveSheet`. */
+export function DragHandle({ index, label }: ReorderItem): ReactElement {
+  const { itemCount, moveItem, openMoveSheet } = useReorderContext();
+  const startDrag = useReorderableDrag();
+  const accessibilityActions = [
+    ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
+    ...(index < itemCount - 1 ? [{ name: 'moveDown', label: 'Move down' }] : []),
+  ];
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Reorder ${label}`}
+      accessibilityActions={accessibilityActions}
+      delayLongPress={DRAG_DELAY_MS}
+      style={styles.handle}
+      onAccessibilityAction={(event) =>
+        moveItem(index, event.nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
+      }
+      onLongPress={startDrag}
+      onPress={() => openMoveSheet({ index, label })}
+    >
+      {({ pressed }) => <Icon name="drag_indicator" color={pressed ? 'primary' : 'textSecondary'} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { width: MIN_TOUCH_TARGET_DP, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});

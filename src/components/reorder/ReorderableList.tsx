@@ -1,0 +1,47 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableList, { type ReorderableListProps as DraggableListProps } from 'react-native-reorderable-list';
+
+import { SPACING } from '../../theme/tokens';
+import { MoveSheet } from './MoveSheet';
+import { ReorderContext, type ReorderItem } from './ReorderContext';
+
+const DRAGGED_CELL_STYLE = { opacity: 1, transform: [{ scale: 1.03 }] };
+
+interface ReorderableListProps<Item> extends Omit<DraggableListProps<Item>, 'onReorder'> {
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+/** A virtualized list with page margins. `renderItem` returns a `ReorderableRow`. */
+export function ReorderableList<Item>({ onMove, ...listProps }: ReorderableListProps<Item>): ReactElement {
+  const [selectedItem, setSelectedItem] = useState<ReorderItem | null>(null);
+  const itemCount = listProps.data.length;
+  const context = useMemo(() => ({ itemCount, moveItem: onMove, openMoveSheet: setSelectedItem }), [itemCount, onMove]);
+  return (
+    <ReorderContext value={context}>
+      <DraggableList
+        shouldUpdateActiveItem
+        keyboardShouldPersistTaps="handled"
+        cellAnimations={DRAGGED_CELL_STYLE}
+        contentContainerStyle={styles.content}
+        onReorder={({ from, to }) => onMove(from, to)}
+        {...listProps}
+      />
+      {selectedItem && (
+        <MoveSheet
+          item={selectedItem}
+          itemCount={itemCount}
+          onMove={(toIndex) => {
+            onMove(selectedItem.index, toIndex);
+            setSelectedItem({ ...selectedItem, index: toIndex });
+          }}
+          onDismiss={() => setSelectedItem(null)}
+        />
+      )}
+    </ReorderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
+});

@@ -1,0 +1,5 @@
+import { useCoreValue } from '../storedData/useCoreValue';
+
+export function useIsPremium(): boolean {
+  return useCoreValue('entitlement').premium;
+}

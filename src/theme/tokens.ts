@@ -1,0 +1,37 @@
+import type { TextStyle } from 'react-native';
+
+import type themes from '../../modules/keyboard/assets/themes.json';
+
+export type ColorToken = keyof typeof themes.light;
+
+export const SPACING = { small: 8, gap: 12, page: 16 } as const;
+
+export const RADIUS = { keycap: 8, field: 12, button: 14, card: 20, sheet: 28 } as const;
+
+export const MIN_TOUCH_TARGET_DP = 48;
+
+export const FADE_DURATION_MS = 150;
+
+export const MONOSPACE_FONT_FAMILY = 'JetBrainsMono-Medium';
+
+/** JetBrains Mono draws sequences such as `->` and `!=` as one glyph unless contextual alternates are off. */
+const MONOSPACE: TextStyle = {
+  fontFamily: MONOSPACE_FONT_FAMILY,
+  fontVariant: ['no-contextual', 'no-common-ligatures'],
+};
+
+export const TYPOGRAPHY = {
+  headline: { fontSize: 28, lineHeight: 36, fontWeight: '500' },
+  title: { fontSize: 22, lineHeight: 28 },
+  subtitle: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  row: { fontSize: 16, lineHeight: 22 },
+  button: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  body: { fontSize: 14, lineHeight: 20 },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  caption: { fontSize: 12, lineHeight: 16 },
+  keycap: { ...MONOSPACE, fontSize: 13, lineHeight: 18 },
+  code: { ...MONOSPACE, fontSize: 15, lineHeight: 22 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
