@@ -1,26 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH_DP, RADIUS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { PageBody, type PageBodyProps } from './PageBody';
 import { Text } from './Text';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
 
-interface BottomSheetProps {
+interface BottomSheetProps extends PageBodyProps {
   isVisible: boolean;
   title: string;
-  /** Fixed content that stays above the on-screen keyboard. */
-  footer?: ReactNode;
-  /** Pass false when `children` has a list, which scrolls and pads itself. The sheet then has its maximum height. */
-  isScrollable?: boolean;
-  children: ReactNode;
   onDismiss: () => void;
 }
 
+/** The sheet is as tall as its content, or has its maximum height when `isScrollable` is false. */
 export function BottomSheet({
   isVisible,
   title,
@@ -53,14 +50,9 @@ export function BottomSheet({
             </Text>
             <IconButton icon="close" label="Close" onPress={onDismiss} />
           </View>
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <PageBody isScrollable={isScrollable} footer={footer}>
+            {children}
+          </PageBody>
         </View>
       </Modal>
     </Portal>
@@ -73,7 +65,7 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 640,
+    maxWidth: MAX_CONTENT_WIDTH_DP,
     alignSelf: 'center',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -86,6 +78,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.small,
     paddingVertical: SPACING.gap,
   },
-  scrollContent: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
-  footer: { gap: SPACING.small, paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
 });

@@ -6,7 +6,7 @@ import type { ColorToken } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { COLORS_BY_TONE, type Tone } from './tones';
 
-const DEFAULT_SIZE_DP = 40;
+const DEFAULT_SIZE_DP: number = 40;
 
 interface TileProps {
   fill: ColorToken;

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
+import { CheckboxIndicator } from './CheckboxIndicator';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { SwitchIndicator } from './Switch';
@@ -14,6 +15,7 @@ interface RowContentProps {
   /** Shown in a tile. */
   icon?: IconName;
   leading?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 interface RowProps extends RowContentProps, Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -27,12 +29,18 @@ export function Row({
   description,
   icon,
   leading,
+  style,
   trailing,
   isDisabled = false,
   onPress,
   ...accessibilityProps
 }: RowProps): ReactElement {
-  const rowStyle = [styles.row, description !== undefined && styles.twoLineRow, isDisabled && styles.disabledRow];
+  const rowStyle = [
+    styles.row,
+    description !== undefined && styles.twoLineRow,
+    isDisabled && styles.disabledRow,
+    style,
+  ];
   const content = (
     <>
       {icon && <IconTile icon={icon} />}
@@ -60,18 +68,30 @@ export function NavigationRow(props: NavigationRowProps): ReactElement {
   return <Row {...props} trailing={<Icon name="chevron_right" />} />;
 }
 
-interface SwitchRowProps extends RowContentProps {
+interface ToggleRowProps extends RowContentProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...contentProps }: ToggleRowProps): ReactElement {
   return (
     <Row
       {...contentProps}
       role="switch"
       aria-checked={value}
       trailing={<SwitchIndicator value={value} />}
+      onPress={() => onValueChange(!value)}
+    />
+  );
+}
+
+export function CheckboxRow({ value, onValueChange, ...contentProps }: ToggleRowProps): ReactElement {
+  return (
+    <Row
+      {...contentProps}
+      role="checkbox"
+      aria-checked={value}
+      trailing={<CheckboxIndicator value={value} />}
       onPress={() => onValueChange(!value)}
     />
   );

@@ -10,10 +10,11 @@ interface SearchFieldProps {
   /** The placeholder and the accessibility label. */
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, autoFocus, onChangeText }: SearchFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldOutline isFocused={isFocused}>
@@ -24,6 +25,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         aria-label={label}
         placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

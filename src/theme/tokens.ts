@@ -8,11 +8,16 @@ export const SPACING = { small: 8, gap: 12, page: 16 } as const;
 
 export const RADIUS = { keycap: 8, field: 12, button: 14, card: 20, sheet: 28 } as const;
 
-export const MIN_TOUCH_TARGET_DP = 48;
+export const MIN_TOUCH_TARGET_DP: number = 48;
 
-export const FADE_DURATION_MS = 150;
+export const MAX_CONTENT_WIDTH_DP: number = 640;
 
-export const MONOSPACE_FONT_FAMILY = 'JetBrainsMono-Medium';
+export const FADE_DURATION_MS: number = 150;
+
+export const MONOSPACE_FONT_FAMILY: string = 'JetBrainsMono-Medium';
+
+const REGULAR: TextStyle = { fontFamily: 'Roboto', fontWeight: '400' };
+const MEDIUM: TextStyle = { ...REGULAR, fontWeight: '500' };
 
 /** JetBrains Mono draws sequences such as `->` and `!=` as one glyph unless contextual alternates are off. */
 const MONOSPACE: TextStyle = {
@@ -21,15 +26,15 @@ const MONOSPACE: TextStyle = {
 };
 
 export const TYPOGRAPHY = {
-  headline: { fontSize: 28, lineHeight: 36, fontWeight: '500' },
-  title: { fontSize: 22, lineHeight: 28 },
-  subtitle: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
-  row: { fontSize: 16, lineHeight: 22 },
-  button: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
-  body: { fontSize: 14, lineHeight: 20 },
-  badge: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-  caption: { fontSize: 12, lineHeight: 16 },
+  headline: { ...MEDIUM, fontSize: 28, lineHeight: 36 },
+  title: { ...REGULAR, fontSize: 22, lineHeight: 28 },
+  subtitle: { ...MEDIUM, fontSize: 16, lineHeight: 22 },
+  row: { ...REGULAR, fontSize: 16, lineHeight: 22 },
+  button: { ...MEDIUM, fontSize: 15, lineHeight: 20 },
+  label: { ...MEDIUM, fontSize: 14, lineHeight: 20 },
+  body: { ...REGULAR, fontSize: 14, lineHeight: 20 },
+  badge: { ...MEDIUM, fontSize: 12, lineHeight: 16 },
+  caption: { ...REGULAR, fontSize: 12, lineHeight: 16 },
   keycap: { ...MONOSPACE, fontSize: 13, lineHeight: 18 },
   code: { ...MONOSPACE, fontSize: 15, lineHeight: 22 },
 } satisfies Record<string, TextStyle>;

@@ -6,7 +6,7 @@ import { MIN_TOUCH_TARGET_DP } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { useReorderContext, type ReorderItem } from './ReorderContext';
 
-const DRAG_DELAY_MS = 150;
+const DRAG_DELAY_MS: number = 150;
 
 /** Holding starts a drag; a tap opens the list's `MoveSheet`. */
 export function DragHandle({ index, label }: ReorderItem): ReactElement {

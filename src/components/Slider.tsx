@@ -1,0 +1,93 @@
+import NativeSlider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { MIN_TOUCH_TARGET_DP, SPACING } from '../theme/tokens';
+import { Text } from './Text';
+
+const THUMB_SIZE_DP: number = 22;
+
+interface SliderProps {
+  label: string;
+  value: number;
+  valueText: string;
+  range: { min: number; max: number };
+  step: number;
+  /** Marks the middle of the track. */
+  midpointLabel?: string;
+  /** Disables the slider and is shown below it. */
+  disabledReason?: string;
+  /** Returns whether the value was accepted. */
+  onValueChange: (value: number) => boolean;
+}
+
+export function Slider({
+  label,
+  value,
+  valueText,
+  range,
+  step,
+  midpointLabel,
+  disabledReason,
+  onValueChange,
+}: SliderProps): ReactElement {
+  const { colors } = useTheme();
+  // The native slider is uncontrolled: only a remount returns its thumb to an unchanged `value`.
+  const [rejectionCount, setRejectionCount] = useState(0);
+  const isDisabled = disabledReason !== undefined;
+  const accentColor = isDisabled ? colors.outline : colors.primary;
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text variant="row" color={isDisabled ? 'textSecondary' : 'text'}>
+          {label}
+        </Text>
+        <Text variant="label" color={isDisabled ? 'textSecondary' : 'primary'}>
+          {valueText}
+        </Text>
+      </View>
+      <NativeSlider
+        key={rejectionCount}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        value={value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={step}
+        disabled={isDisabled}
+        thumbSize={THUMB_SIZE_DP}
+        thumbTintColor={accentColor}
+        minimumTrackTintColor={accentColor}
+        maximumTrackTintColor={colors.outline}
+        style={styles.slider}
+        // TalkBack adjustments emit onValueChange but not onSlidingComplete.
+        onValueChange={(nextValue) => {
+          if (nextValue !== value && !onValueChange(nextValue)) setRejectionCount(rejectionCount + 1);
+        }}
+      />
+      {midpointLabel !== undefined && (
+        <View aria-hidden style={styles.midpoint}>
+          <View style={[styles.tick, { backgroundColor: colors.outline }]} />
+          <Text variant="caption" color="textSecondary">
+            {midpointLabel}
+          </Text>
+        </View>
+      )}
+      {isDisabled && <Text color="textSecondary">{disabledReason}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
+  slider: { height: MIN_TOUCH_TARGET_DP },
+  midpoint: { alignItems: 'center', gap: 2, marginTop: -10, pointerEvents: 'none' },
+  tick: { width: 2, height: 4, borderRadius: 1 },
+});
