@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import DraggableList, { type ReorderableListProps as DraggableListProps } from 'react-native-reorderable-list';
 
 import { SPACING } from '../../theme/tokens';
@@ -9,6 +9,7 @@ import { ReorderContext, type ReorderItem } from './ReorderContext';
 const DRAGGED_CELL_STYLE = { opacity: 1, transform: [{ scale: 1.03 }] };
 
 interface ReorderableListProps<Item> extends Omit<DraggableListProps<Item>, 'onReorder'> {
+  ref?: Ref<FlatList<Item>>;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 

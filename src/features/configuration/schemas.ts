@@ -75,7 +75,7 @@ const MacroStepSchema = v.variant('type', [
   v.object({
     type: v.literal('chord'),
     modifiers: v.pipe(
-      v.optional(v.array(v.picklist(MODIFIERS)), []),
+      v.array(v.picklist(MODIFIERS)),
       v.check((modifiers) => findDuplicateIndex(modifiers) === -1, 'A modifier is listed twice.'),
     ),
     keyCode: v.pipe(
@@ -91,7 +91,7 @@ export const MacroSchema = v.object({
   label: LabelSchema,
   steps: v.pipe(
     v.array(MacroStepSchema),
-    v.nonEmpty('Add at least one step.'),
+    v.nonEmpty('A macro needs at least one step.'),
     v.maxLength(LIMITS.maxMacroStepCount, `A macro can have up to ${LIMITS.maxMacroStepCount} steps.`),
   ),
   createdAt: TimestampSchema,

@@ -117,3 +117,22 @@ export function isPcKeyCode(keyCode: number): boolean {
 export function getKeyLabel(keyCode: number): string {
   return LABELS_BY_KEY_CODE.get(keyCode) ?? `Key ${keyCode}`;
 }
+
+function matchesTerm({ label, name, shiftedLabel }: PcKey, term: string): boolean {
+  if (term.length === 1) return label.toLowerCase().startsWith(term) || shiftedLabel === term;
+  return [label, name].some((text) => normalizeSearchText(text).includes(term));
+}
+
+function normalizeSearchText(text: string): string {
+  return text.toLowerCase().replace(/\s/g, '');
+}
+
+/** The groups that have a matching key. A single character matches only keycaps, since most names contain it. */
+export function searchPcKeys(query: string): PcKeyGroup[] {
+  const term = normalizeSearchText(query);
+  const groups = PC_KEY_GROUPS.map(({ title, keys }) => ({
+    title,
+    keys: keys.filter((key) => matchesTerm(key, term)),
+  }));
+  return groups.filter((group) => group.keys.length > 0);
+}

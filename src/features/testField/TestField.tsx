@@ -30,6 +30,7 @@ interface TestFieldProps {
   /** Shown beside the field. */
   action?: ReactNode;
   onMacroStep?: (stepIndex: number) => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 /** A native text field above a log of what it received. */
@@ -41,6 +42,7 @@ export function TestField({
   isTextLogged = false,
   action,
   onMacroStep,
+  onFocusChange,
 }: TestFieldProps): ReactElement {
   const { KeyLogField } = useServices().views;
   const { colors } = useTheme();
@@ -85,7 +87,10 @@ export function TestField({
             style={[styles.field, { height: TYPOGRAPHY.row.lineHeight * fontScale + 30 }]}
             onKeyLogEntry={appendEntry}
             onEmptyChange={setIsEmpty}
-            onFocusChange={setIsFocused}
+            onFocusChange={(hasFocus) => {
+              setIsFocused(hasFocus);
+              onFocusChange?.(hasFocus);
+            }}
             onMacroStep={onMacroStep}
           />
           {isEmpty && entries.length === 0 ? (

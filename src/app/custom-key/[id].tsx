@@ -1,0 +1,1 @@
+export { CustomKeyScreen as default } from '../../features/customKeys/CustomKeyScreen';

@@ -1,0 +1,1 @@
+export { FunctionRowScreen as default } from '../features/functionRow/FunctionRowScreen';

@@ -1,0 +1,1 @@
+export { MacroScreen as default } from '../../features/macros/MacroScreen';

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface DeleteButtonProps {
+  itemName: string;
+  /** The consequence, shown in the confirmation dialog. */
+  message: string;
+  onDelete: () => void;
+}
+
+/** An app bar action that calls `onDelete` after a confirmation. */
+export function DeleteButton({ itemName, message, onDelete }: DeleteButtonProps): ReactElement {
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <>
+      <Button
+        variant="destructive"
+        label="Delete"
+        accessibilityLabel={`Delete ${itemName}`}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        isDestructive
+        title={`Delete “${itemName}”?`}
+        message={message}
+        confirmLabel="Delete"
+        onConfirm={() => {
+          setIsDialogVisible(false);
+          onDelete();
+        }}
+        onCancel={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

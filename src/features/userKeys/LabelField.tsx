@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { Banner } from '../../components/Banner';
+import { FormTextField } from '../../components/FormTextField';
+import { Keycap } from '../../components/Keycap';
+import { LIMITS } from '../configuration/limits';
+import type { EditedKey } from './useEditedKey';
+import { USER_KEY_KINDS } from './userKeyKinds';
+import type { UserKey } from './userKeyRules';
+
+/** The first field of a `UserKeyEditor`, with a keycap preview and, for a locked key, the reason that it is read-only. */
+export function LabelField({ editedKey }: { editedKey: EditedKey<UserKey> }): ReactElement {
+  const { control } = useFormContext<Pick<UserKey, 'label'>>();
+  const label = useWatch({ control, name: 'label' }).trim();
+  const { title, premiumRule } = USER_KEY_KINDS[editedKey.kind];
+  return (
+    <>
+      {editedKey.isLocked && (
+        <Banner icon="lock-fill" title={`This ${title.toLowerCase()} is locked`} description={premiumRule} />
+      )}
+      <FormTextField
+        control={control}
+        name="label"
+        label="Label"
+        isMonospace
+        autoCapitalize="none"
+        autoCorrect={false}
+        readOnly={editedKey.isLocked}
+        maxCharacterCount={LIMITS.maxLabelLength}
+        trailing={label !== '' && <Keycap label={label} variant="custom" />}
+      />
+    </>
+  );
+}
