@@ -48,7 +48,7 @@ export const fakeSystemService: SystemService = {
   // A browser has neither Android's key sounds nor vibration with an amplitude.
   playKeyFeedback: () => undefined,
 
-  getMicrophonePermission: () => Promise.resolve(getDeviceState().microphonePermission),
+  hasMicrophonePermission: () => Promise.resolve(getDeviceState().microphonePermission === 'granted'),
 
   async requestMicrophonePermission() {
     if (getDeviceState().microphonePermission === 'requestable') {

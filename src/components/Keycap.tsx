@@ -8,9 +8,9 @@ import { Text } from './Text';
 
 /**
  * `builtin` is for a card, `functionRow` for the function row's background and `illustration` for a
- * `primaryContainer` background. `custom` is a custom key or macro.
+ * `primaryContainer` background. `custom` is a custom key or macro, and `locked` a locked modifier.
  */
-export type KeycapVariant = 'builtin' | 'functionRow' | 'illustration' | 'custom';
+export type KeycapVariant = 'builtin' | 'functionRow' | 'illustration' | 'custom' | 'locked';
 
 function getKeycapColors(variant: KeycapVariant, isDark: boolean): Record<'fill' | 'edge' | 'content', ColorToken> {
   switch (variant) {
@@ -20,6 +20,8 @@ function getKeycapColors(variant: KeycapVariant, isDark: boolean): Record<'fill'
       return { fill: 'functionKey', edge: 'keyEdge', content: 'text' };
     case 'custom':
       return { fill: 'primaryContainer', edge: 'keyEdge', content: 'onPrimaryContainer' };
+    case 'locked':
+      return { fill: 'modifier', edge: isDark ? 'modifierContainer' : 'modifierOutline', content: 'onModifier' };
     case 'illustration':
       return isDark
         ? { fill: 'onPrimaryContainer', edge: 'outline', content: 'onPrimary' }
@@ -58,7 +60,7 @@ export function Keycap({
           variant="keycap"
           color={content}
           numberOfLines={1}
-          maxFontSizeMultiplier={variant === 'illustration' ? 1 : 1.5}
+          maxFontSizeMultiplier={variant === 'illustration' || size === 'large' ? 1 : 1.5}
           style={size === 'large' && styles.largeLabel}
         >
           {label}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SPACING } from '../theme/tokens';
+import { SplitLine } from './SplitLine';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action, style }: SectionHeaderProps): ReactElement {
   return (
-    <View style={[styles.header, style]}>
+    <SplitLine style={[styles.header, style]}>
       <Text role="heading" variant="label" color="textSecondary">
         {title}
       </Text>
@@ -24,19 +24,10 @@ export function SectionHeader({ title, detail, action, style }: SectionHeaderPro
         </Text>
       )}
       {action}
-    </View>
+    </SplitLine>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.gap,
-    paddingHorizontal: 4,
-    marginTop: 4,
-    marginBottom: -4,
-  },
+  header: { paddingHorizontal: 4, marginTop: 4, marginBottom: -4 },
 });

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
-import { MIN_TOUCH_TARGET_DP, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_TARGET_DP } from '../theme/tokens';
+import { SplitLine } from './SplitLine';
 import { Text } from './Text';
 
 const THUMB_SIZE_DP: number = 22;
@@ -39,14 +40,14 @@ export function Slider({
   const accentColor = isDisabled ? colors.outline : colors.primary;
   return (
     <View>
-      <View style={styles.header}>
+      <SplitLine>
         <Text variant="row" color={isDisabled ? 'textSecondary' : 'text'}>
           {label}
         </Text>
         <Text variant="label" color={isDisabled ? 'textSecondary' : 'primary'}>
           {valueText}
         </Text>
-      </View>
+      </SplitLine>
       <NativeSlider
         key={rejectionCount}
         accessibilityLabel={label}
@@ -80,13 +81,6 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.gap,
-  },
   slider: { height: MIN_TOUCH_TARGET_DP },
   midpoint: { alignItems: 'center', gap: 2, marginTop: -10, pointerEvents: 'none' },
   tick: { width: 2, height: 4, borderRadius: 1 },

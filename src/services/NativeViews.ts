@@ -7,6 +7,8 @@ export type KeyLogEntry = { type: 'key'; keyCode: number; metaState: number } | 
 export type MacroResult = 'completed' | 'interrupted';
 
 export interface KeyLogFieldHandle {
+  /** Focuses the field and shows the keyboard. */
+  focusField(): Promise<void>;
   clearText(): Promise<void>;
   /** Focuses the field and runs the core's macro player on it. `stepsJson` is a JSON array of `MacroStep`. */
   playMacro(stepsJson: string): Promise<MacroResult>;
@@ -15,7 +17,7 @@ export interface KeyLogFieldHandle {
 /** A one-line text field with no border, background or padding of its own. It needs a height from `style`. */
 export interface KeyLogFieldProps {
   ref?: Ref<KeyLogFieldHandle>;
-  /** The Android input type that the keyboard sees; 0 is a terminal. */
+  /** The Android input type that the keyboard sees; 0 is a terminal. A change restarts the input. */
   inputType: number;
   placeholder: string;
   accessibilityLabel: string;

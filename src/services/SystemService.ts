@@ -27,7 +27,8 @@ export interface SystemService {
   hasVibrator(): boolean;
   /** Plays one key press. `haptic` and `volume` are in 0..100. */
   playKeyFeedback(haptic: number, volume: number): void;
-  getMicrophonePermission(): Promise<MicrophonePermission>;
+  hasMicrophonePermission(): Promise<boolean>;
+  /** Shows the system prompt, unless the permission is already granted or blocked. */
   requestMicrophonePermission(): Promise<MicrophonePermission>;
   openAppSettings(): Promise<void>;
 }

@@ -14,14 +14,18 @@ export const MAX_CONTENT_WIDTH_DP: number = 640;
 
 export const FADE_DURATION_MS: number = 150;
 
-export const MONOSPACE_FONT_FAMILY: string = 'JetBrainsMono-Medium';
+/** The bundled fonts, by family name. Roboto is a system font. */
+export const FONT_ASSETS: Record<string, number> = {
+  'JetBrainsMono-Medium': require('../../modules/keyboard/assets/fonts/JetBrainsMono-Medium.ttf') as number,
+  'JetBrainsMono-Bold': require('../../modules/keyboard/assets/fonts/JetBrainsMono-Bold.ttf') as number,
+};
 
 const REGULAR: TextStyle = { fontFamily: 'Roboto', fontWeight: '400' };
 const MEDIUM: TextStyle = { ...REGULAR, fontWeight: '500' };
 
 /** JetBrains Mono draws sequences such as `->` and `!=` as one glyph unless contextual alternates are off. */
 const MONOSPACE: TextStyle = {
-  fontFamily: MONOSPACE_FONT_FAMILY,
+  fontFamily: 'JetBrainsMono-Medium',
   fontVariant: ['no-contextual', 'no-common-ligatures'],
 };
 
@@ -37,6 +41,7 @@ export const TYPOGRAPHY = {
   caption: { ...REGULAR, fontSize: 12, lineHeight: 16 },
   keycap: { ...MONOSPACE, fontSize: 13, lineHeight: 18 },
   code: { ...MONOSPACE, fontSize: 15, lineHeight: 22 },
+  logo: { fontFamily: 'JetBrainsMono-Bold' },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

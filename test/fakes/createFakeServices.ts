@@ -11,7 +11,7 @@ function createFakeSystem() {
     listInstalledApps: jest.fn().mockResolvedValue([]),
     hasVibrator: jest.fn().mockReturnValue(true),
     playKeyFeedback: jest.fn(),
-    getMicrophonePermission: jest.fn().mockResolvedValue('requestable'),
+    hasMicrophonePermission: jest.fn().mockResolvedValue(false),
     requestMicrophonePermission: jest.fn().mockResolvedValue('granted'),
     openAppSettings: jest.fn().mockResolvedValue(undefined),
     addForegroundListener(listener: () => void) {

@@ -6,6 +6,7 @@ import type { KeyLogFieldProps } from '../../src/services/NativeViews';
 /** `fireEvent(field, 'keyLogEntry', entry)` emits an event from the fake `KeyLogField`. */
 export function createFakeViews() {
   const keyLogFieldHandle = {
+    focusField: jest.fn().mockResolvedValue(undefined),
     clearText: jest.fn().mockResolvedValue(undefined),
     playMacro: jest.fn().mockResolvedValue('completed'),
   };

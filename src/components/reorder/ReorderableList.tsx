@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 import DraggableList, { type ReorderableListProps as DraggableListProps } from 'react-native-reorderable-list';
 
-import { SPACING } from '../../theme/tokens';
+import { PAGE_MARGINS } from '../PageBody';
 import { MoveSheet } from './MoveSheet';
 import { ReorderContext, type ReorderItem } from './ReorderContext';
 
@@ -24,7 +24,7 @@ export function ReorderableList<Item>({ onMove, ...listProps }: ReorderableListP
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"
         cellAnimations={DRAGGED_CELL_STYLE}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={PAGE_MARGINS}
         onReorder={({ from, to }) => onMove(from, to)}
         {...listProps}
       />
@@ -42,7 +42,3 @@ export function ReorderableList<Item>({ onMove, ...listProps }: ReorderableListP
     </ReorderContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
-});

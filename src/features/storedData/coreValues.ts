@@ -9,7 +9,7 @@ const ClipSchema = v.object({
   pinned: v.boolean(),
   copiedAt: v.pipe(v.string(), v.toDate()),
 });
-const UserWordSchema = v.object({ word: v.string(), count: v.number() });
+const UserWordSchema = v.object({ word: v.string() });
 const OneHandedSideSchema = v.picklist(['off', 'left', 'right']);
 
 export type Clip = v.InferOutput<typeof ClipSchema>;
@@ -32,7 +32,12 @@ const READERS: { [Key in keyof CoreValues]: (root: LenientReader) => CoreValues[
 
 const JsonSchema = v.fallback(v.pipe(v.string(), v.parseJson()), undefined);
 
+/** Undefined when `text` is absent or is not valid JSON. */
+export function parseStoredJson(text: string | undefined): unknown {
+  return v.parse(JsonSchema, text);
+}
+
 /** Never throws: an invalid field takes its default, and an invalid list entry is omitted. The core reports both. */
 export function readCoreValue<Key extends keyof CoreValues>(key: Key, text: string | undefined): CoreValues[Key] {
-  return READERS[key](new LenientReader(v.parse(JsonSchema, text), new Set()));
+  return READERS[key](new LenientReader(parseStoredJson(text), new Set()));
 }

@@ -16,7 +16,10 @@ import { KeyLog } from './KeyLog';
 const MAX_LOG_ENTRY_COUNT: number = 40;
 
 export interface TestFieldHandle {
-  /** Clears the field and the key log, then plays `steps` through the core's macro player. */
+  focusField(): Promise<void>;
+  /** Clears the text and the key log. */
+  clearField(): Promise<void>;
+  /** Clears the field, then plays `steps` through the core's macro player. */
   playMacro(steps: readonly MacroStep[]): Promise<MacroResult>;
 }
 
@@ -66,6 +69,10 @@ export function TestField({
   }
 
   useImperativeHandle(ref, () => ({
+    clearField,
+    async focusField(): Promise<void> {
+      await fieldRef.current?.focusField();
+    },
     async playMacro(steps): Promise<MacroResult> {
       await clearField();
       return fieldRef.current?.playMacro(JSON.stringify(steps)) ?? 'interrupted';

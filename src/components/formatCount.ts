@@ -1,0 +1,4 @@
+/** Such as `1 word` or `1,200 words`. `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
