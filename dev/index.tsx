@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { createRootComponent } from '../src/createRootComponent';
 import { ControlPanel } from './device/ControlPanel';
 import { Phone } from './device/Phone';
+import { connectToHost } from './host/connectToHost';
+import { trackFocusedField } from './keyboard/focusedField';
 import { registerFonts } from './keyboard/fonts';
 import { browserBackupFiles } from './services/browserBackupFiles';
 import { browserStore } from './services/browserStore';
@@ -34,5 +36,7 @@ function Preview(): ReactElement {
   );
 }
 
+connectToHost();
+trackFocusedField();
 registerFonts();
 registerRootComponent(Preview);

@@ -55,6 +55,45 @@ main :is(input, textarea) {
   color: var(--placeholder-color);
 }
 
+.keyboard {
+  user-select: none;
+  touch-action: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.keyboard-frame {
+  position: relative;
+}
+
+.keyboard-node {
+  position: absolute;
+}
+
+.keyboard-node[role='group'] {
+  pointer-events: none;
+}
+
+.hide-keyboard {
+  display: block;
+  width: 72px;
+  border: 0;
+  background: none;
+  fill: none;
+  stroke: #7f899e;
+  stroke-width: 2;
+  stroke-linecap: round;
+  cursor: pointer;
+}
+
+.host-notice {
+  display: grid;
+  gap: 4px;
+  margin: 0;
+  padding: 32px 24px;
+  background: var(--button);
+  text-align: center;
+}
+
 .system-scrim {
   position: absolute;
   inset: 0;

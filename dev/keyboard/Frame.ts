@@ -58,7 +58,6 @@ export interface Frame {
   widthDp: number;
   heightDp: number;
   backgroundColor: number;
-  isDark: boolean;
   commands: DrawCommand[];
   nodes: AccessibilityNode[];
 }

@@ -78,6 +78,8 @@ export function paintFrame(canvas: HTMLCanvasElement, frame: Frame): void {
   const context = canvas.getContext('2d');
   if (context === null) throw new Error('canvas.getContext("2d") returned null');
   context.scale(devicePixelRatio, devicePixelRatio);
+  // Hinted glyph advances would differ from those that the host measures.
+  context.textRendering = 'geometricPrecision';
   context.fillStyle = getCssColor(frame.backgroundColor);
   context.fillRect(0, 0, frame.widthDp, frame.heightDp);
   for (const command of frame.commands) paintCommand(context, command);

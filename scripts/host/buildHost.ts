@@ -28,14 +28,14 @@ function hashSources(): string {
 }
 
 /** Compiles the core and the development host if their sources changed. Build output goes to standard error. */
-export async function buildHost(): Promise<void> {
+export async function buildHost(signal?: AbortSignal): Promise<void> {
   const sourceHash = hashSources();
   if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === sourceHash) return;
   console.error('Compiling the Kotlin keyboard...');
   rmSync(SOURCE_HASH_PATH, { force: true });
-  const maven = spawn('mvn', ['--quiet', 'compile'], { stdio: ['ignore', process.stderr, process.stderr] });
+  const maven = spawn('mvn', ['--quiet', 'compile'], { stdio: ['ignore', process.stderr, process.stderr], signal });
   const [exitCode] = (await once(maven, 'exit')) as [number | null];
-  if (exitCode !== 0) throw new Error(`"mvn compile" failed with exitCode ${exitCode}`);
+  if (exitCode !== 0) throw new Error(`"mvn compile" failed with exitCode ${exitCode}.`);
   writeFileSync(SOURCE_HASH_PATH, sourceHash);
 }
 

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { DEVICE_STATE_KEY, type DeviceState, STORE_KEY_PREFIX } from '../../../dev/device/DeviceState';
+import { KeyboardDriver } from './KeyboardDriver';
 
 export interface OpenAppOptions {
   /** The route; `/` by default. */
@@ -19,14 +20,17 @@ const PREMIUM_ENTITLEMENT = { premium: true, purchaseToken: 'token', verifiedAt:
 export class PhoneDriver {
   /** The app's screens, without the keyboard and the system dialogs. */
   readonly app: Locator;
+  readonly keyboard: KeyboardDriver;
 
   constructor(private readonly page: Page) {
     this.app = page.locator('.phone > main');
+    this.keyboard = new KeyboardDriver(page);
   }
 
   /** Replaces everything that is stored, loads the app and waits for the keyboard host. */
   async openApp(options: OpenAppOptions = {}): Promise<void> {
     await this.loadApp(options);
+    await this.keyboard.waitForHost();
   }
 
   /** Like `openApp`, but does not wait for the keyboard host. */
@@ -56,6 +60,7 @@ export class PhoneDriver {
       },
       [DEVICE_STATE_KEY, change] as const,
     );
+    await this.keyboard.waitUntilIdle();
   }
 
   /** Resolves to null when `key` has no value. */
@@ -63,6 +68,13 @@ export class PhoneDriver {
     return JSON.parse(
       (await this.page.evaluate((name) => localStorage.getItem(name), STORE_KEY_PREFIX + key)) ?? 'null',
     );
+  }
+
+  /** Selects and copies the text of `field`. The event is dispatched, because a browser never copies a password. */
+  async copyFieldText(field: Locator): Promise<void> {
+    await field.selectText();
+    await field.dispatchEvent('copy');
+    await this.keyboard.waitUntilIdle();
   }
 
   async chooseInSystemDialog(label: string): Promise<void> {
