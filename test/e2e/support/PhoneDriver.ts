@@ -20,10 +20,14 @@ const PREMIUM_ENTITLEMENT = { premium: true, purchaseToken: 'token', verifiedAt:
 export class PhoneDriver {
   /** The app's screens, without the keyboard and the system dialogs. */
   readonly app: Locator;
+  readonly testField: Locator;
+  readonly keyLog: Locator;
   readonly keyboard: KeyboardDriver;
 
   constructor(private readonly page: Page) {
     this.app = page.locator('.phone > main');
+    this.testField = this.app.locator('.key-log-field:visible');
+    this.keyLog = this.app.getByTestId('keyLog').filter({ visible: true });
     this.keyboard = new KeyboardDriver(page);
   }
 
