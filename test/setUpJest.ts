@@ -9,3 +9,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
+// jest-expo's stub of the native module returns undefined.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -7,11 +7,13 @@ interface DeleteButtonProps {
   itemName: string;
   /** The consequence, shown in the confirmation dialog. */
   message: string;
+  /** Shown below the message. */
+  children?: ReactNode;
   onDelete: () => void;
 }
 
 /** An app bar action that calls `onDelete` after a confirmation. */
-export function DeleteButton({ itemName, message, onDelete }: DeleteButtonProps): ReactElement {
+export function DeleteButton({ itemName, message, children, onDelete }: DeleteButtonProps): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   return (
     <>
@@ -26,13 +28,15 @@ export function DeleteButton({ itemName, message, onDelete }: DeleteButtonProps)
         isDestructive
         title={`Delete “${itemName}”?`}
         message={message}
-        confirmLabel="Delete"
+        confirmLabel="Yes, delete"
         onConfirm={() => {
           setIsDialogVisible(false);
           onDelete();
         }}
         onCancel={() => setIsDialogVisible(false)}
-      />
+      >
+        {children}
+      </ConfirmDialog>
     </>
   );
 }

@@ -16,7 +16,7 @@ export const BACKUP_SECTIONS: readonly BackupSection[] = [
   },
   { title: 'Custom keys', icon: 'edit', countItems: ({ customKeys }) => customKeys.length },
   { title: 'Macros', icon: 'bolt', countItems: ({ macros }) => macros.length },
-  { title: 'Profiles', icon: 'apps', countItems: ({ profiles }) => profiles.length },
+  { title: 'Profiles', icon: 'grid_view', countItems: ({ profiles }) => profiles.length },
 ];
 
 const SETTING_NAMES: Record<keyof Settings, string> = {

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ReorderableList } from '../../components/reorder/ReorderableList';
 import { Screen } from '../../components/Screen';
 import { AddUserKeyButtons } from '../userKeys/AddUserKeyButtons';
+import { EdgeFade } from './EdgeFade';
 import { RowEntryItem } from './RowEntryItem';
 import { RowListHeader } from './RowListHeader';
 import { RowStrip } from './RowStrip';
@@ -52,6 +53,7 @@ export function FunctionRowScreen(): ReactElement {
         )}
         onMove={editor.moveKey}
       />
+      <EdgeFade edge="bottom" color="background" />
       <ConfirmDialog
         isVisible={isResetDialogVisible}
         title={profile ? `Reset the ${profile.name} row?` : 'Reset the function row?'}

@@ -8,11 +8,26 @@ import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { USER_KEY_KINDS } from '../userKeys/userKeyKinds';
 import { openUserKeyEditor } from '../userKeys/userKeyRoutes';
 import { getKeyName, type RowKey } from './rowEntries';
 import { RowKeycap } from './RowKeycap';
+
+function PinMark({ keyName }: { keyName: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${keyName} is pinned`}
+      style={[styles.pinMark, { backgroundColor: colors.primary }]}
+    >
+      <Icon name="keep-fill" size={13} color="onPrimary" />
+    </View>
+  );
+}
 
 interface RowEntryItemProps {
   rowKey: RowKey;
@@ -35,12 +50,15 @@ export const RowEntryItem = memo(function RowEntryItem({
   const summaryStyle = [styles.summary, isLargeText ? styles.stackedSummary : styles.horizontalSummary];
   const summary = (
     <>
-      <RowKeycap rowKey={rowKey} style={styles.keycap} />
+      <View>
+        <RowKeycap rowKey={rowKey} style={styles.keycap} />
+        {isPinned && <PinMark keyName={name} />}
+      </View>
       <View style={isLargeText ? styles.stackedText : styles.fill}>
         <Text
           variant="row"
           color={isVisible && !isLocked ? 'text' : 'textSecondary'}
-          numberOfLines={isLargeText ? 2 : 1}
+          numberOfLines={isLargeText || kind === 'builtin' ? 2 : 1}
         >
           {description}
         </Text>
@@ -50,11 +68,6 @@ export const RowEntryItem = memo(function RowEntryItem({
           </Text>
         )}
       </View>
-      {isPinned && (
-        <View accessible role="img" aria-label={`${name} is pinned`}>
-          <Icon name="keep-fill" size={18} color="primary" />
-        </View>
-      )}
       {isLocked && <Badge icon="lock-fill" label="Premium" />}
     </>
   );
@@ -93,6 +106,8 @@ const styles = StyleSheet.create({
   horizontalSummary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   stackedSummary: { alignItems: 'flex-start', gap: 4 },
   stackedText: { alignSelf: 'stretch' },
-  keycap: { minWidth: 62, paddingHorizontal: 4 },
+  // Eight monospace characters fit, so the descriptions align.
+  keycap: { minWidth: 72, paddingHorizontal: 4 },
+  pinMark: { position: 'absolute', top: -6, right: -6, padding: 3, borderRadius: RADIUS.card },
   switch: { paddingRight: SPACING.page },
 });

@@ -1,12 +1,15 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { EdgeFade } from './EdgeFade';
 import type { RowKey } from './rowEntries';
 import { RowKeycap } from './RowKeycap';
+import { useScrollIndicator } from './useScrollIndicator';
 
 const STRIP_HEIGHT_DP: number = 48;
 
@@ -39,6 +42,7 @@ interface RowStripProps {
 /** The function row as the keyboard shows it. */
 export function RowStrip({ shownKeys, pinnedKeyCount }: RowStripProps): ReactElement {
   const { colors } = useTheme();
+  const { listProps, onViewportLayout, thumbStyle } = useScrollIndicator();
   const stripStyle = [styles.strip, { backgroundColor: colors.functionRow }];
   if (shownKeys.length === 0) {
     return (
@@ -59,16 +63,19 @@ export function RowStrip({ shownKeys, pinnedKeyCount }: RowStripProps): ReactEle
           <View style={[styles.pinDivider, { backgroundColor: colors.outline }]} />
         </>
       )}
-      <View style={styles.scrollingKeys}>
+      <View style={styles.scrollingKeys} onLayout={onViewportLayout}>
         <FlashList
+          {...listProps}
           horizontal
-          persistentScrollbar
-          fadingEdgeLength={20}
+          showsHorizontalScrollIndicator={false}
           maintainVisibleContentPosition={{ disabled: true }}
           data={shownKeys.slice(pinnedKeyCount)}
           keyExtractor={(key) => key.slotId}
           renderItem={renderStripKey}
+          contentContainerStyle={styles.scrollContent}
         />
+        <EdgeFade edge="right" color="functionRow" />
+        <Animated.View style={[styles.thumb, { backgroundColor: colors.outline }, thumbStyle]} />
       </View>
     </View>
   );
@@ -77,6 +84,8 @@ export function RowStrip({ shownKeys, pinnedKeyCount }: RowStripProps): ReactEle
 const styles = StyleSheet.create({
   strip: { minHeight: STRIP_HEIGHT_DP, flexDirection: 'row', alignItems: 'center', paddingLeft: 2, overflow: 'hidden' },
   scrollingKeys: { flex: 1, height: STRIP_HEIGHT_DP },
+  scrollContent: { paddingRight: SPACING.page },
+  thumb: { position: 'absolute', bottom: 1, height: 2, borderRadius: 1 },
   cell: { height: STRIP_HEIGHT_DP, justifyContent: 'center', paddingHorizontal: 2 },
   modifierKey: { minWidth: 54 },
   iconKey: { minWidth: 40 },

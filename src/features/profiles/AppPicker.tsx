@@ -5,7 +5,7 @@ import { toast } from 'sonner-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { SwitchRow } from '../../components/Row';
+import { CheckboxRow } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import type { InstalledApp } from '../../services/SystemService';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -40,9 +40,9 @@ export function AppPicker({ profile, installedApps }: AppPickerProps): ReactElem
     const owner = profiles.find(({ packageNames }) => packageNames.includes(packageName));
     const isAssigned = owner?.id === profile.id;
     return (
-      <SwitchRow
+      <CheckboxRow
         title={label}
-        description={owner && !isAssigned ? `In ${owner.name}. Turn on to move it here.` : packageName}
+        description={owner && !isAssigned ? `In ${owner.name}. Select to move it here.` : packageName}
         leading={<AppTile label={label} />}
         value={isAssigned}
         onValueChange={(value) => setAppAssigned(packageName, value)}

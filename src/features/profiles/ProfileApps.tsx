@@ -49,7 +49,7 @@ export function ProfileApps({ profile }: { profile: Profile }): ReactElement {
           profile.packageNames.map(renderApp)
         ) : (
           <EmptyState
-            icon="apps"
+            icon="grid_view"
             title="No apps yet"
             description="The keyboard switches to this row in the apps you add."
           />
@@ -63,7 +63,7 @@ export function ProfileApps({ profile }: { profile: Profile }): ReactElement {
       />
       <BottomSheet
         isVisible={isPickerVisible}
-        title={`Apps for ${profile.name}`}
+        title="Add apps"
         isScrollable={false}
         footer={<Button label="Done" onPress={() => setIsPickerVisible(false)} />}
         onDismiss={() => setIsPickerVisible(false)}

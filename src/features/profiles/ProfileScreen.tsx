@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { toast } from 'sonner-native';
 
 import { RowGroup } from '../../components/Card';
-import { DeleteButton } from '../../components/DeleteButton';
 import { Icon } from '../../components/Icon';
 import { navigateBack } from '../../components/navigateBack';
 import { Row, SwitchRow } from '../../components/Row';
@@ -11,9 +10,10 @@ import { Screen } from '../../components/Screen';
 import { useConfiguration, useUpdateConfiguration } from '../configuration/ConfigurationProvider';
 import type { Profile } from '../configuration/schemas';
 import { MissingItemScreen } from '../functionRow/MissingItemScreen';
+import { DeleteProfileButton } from './DeleteProfileButton';
 import { ProfileApps } from './ProfileApps';
 import { ProfileNameSheet } from './ProfileNameSheet';
-import { deleteProfile, updateProfile } from './profileUpdates';
+import { updateProfile } from './profileUpdates';
 
 export function ProfileScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -29,24 +29,14 @@ export function ProfileScreen(): ReactElement {
     if (updateConfiguration((current) => updateProfile(current, id, { name }))) setIsRenaming(false);
   }
 
-  function confirmDeletion(): void {
-    if (!updateConfiguration((current) => deleteProfile(current, id))) return;
+  function closeAfterDeletion(): void {
     setDeletedProfile(profile);
     toast.success('Profile deleted');
     navigateBack();
   }
 
   return (
-    <Screen
-      title="Profile"
-      action={
-        <DeleteButton
-          itemName={profile.name}
-          message="Its apps go back to the default row. Your custom keys and macros are kept."
-          onDelete={confirmDeletion}
-        />
-      }
-    >
+    <Screen title="Profile" action={<DeleteProfileButton profile={profile} onDeleted={closeAfterDeletion} />}>
       <RowGroup>
         <Row
           title="Name"
@@ -57,7 +47,7 @@ export function ProfileScreen(): ReactElement {
         />
         <SwitchRow
           title="Treat as a terminal"
-          description="No autocorrect or suggestions, and real Enter and Backspace keys. For SSH clients and web shells."
+          description="Real key presses and no autocorrect, for SSH clients and web shells"
           value={profile.isTerminal}
           onValueChange={(isTerminal) => updateConfiguration((current) => updateProfile(current, id, { isTerminal }))}
         />
@@ -65,7 +55,7 @@ export function ProfileScreen(): ReactElement {
       <ProfileApps profile={profile} />
       {isRenaming && (
         <ProfileNameSheet
-          title="Rename profile"
+          title="Rename"
           submitLabel="Save"
           initialName={profile.name}
           otherProfiles={profiles.filter((candidate) => candidate !== profile)}

@@ -39,7 +39,7 @@ export function ProfileSwitcher({ selectedProfile }: { selectedProfile: Profile 
         key={profile?.id}
         role="radio"
         aria-checked={isSelected}
-        icon={profile ? profileIcon : 'apps'}
+        icon={profile ? profileIcon : 'grid_view'}
         title={profile?.name ?? defaultRowName}
         description={profile ? formatAppCount(profile.packageNames.length) : 'Every app without a profile'}
         trailing={isSelected && <Icon name="check" color="primary" />}
@@ -51,7 +51,7 @@ export function ProfileSwitcher({ selectedProfile }: { selectedProfile: Profile 
   return (
     <>
       <ActionChip
-        icon="apps"
+        icon="grid_view"
         trailingIcon="keyboard_arrow_down"
         label={selectedName}
         accessibilityLabel={`Profile: ${selectedName}`}

@@ -1,4 +1,5 @@
-import type { Configuration, Macro, Profile } from '../configuration/schemas';
+import type { Configuration, Macro, Profile, Row } from '../configuration/schemas';
+import { deleteUserKey } from '../userKeys/userKeyUpdates';
 
 export function addProfile(configuration: Configuration, profile: Profile, newMacros: readonly Macro[]): Configuration {
   return {
@@ -21,9 +22,25 @@ export function updateProfile(
   };
 }
 
-/** Keeps the profile's custom keys and macros, which other rows can use. */
-export function deleteProfile(configuration: Configuration, profileId: string): Configuration {
-  return { ...configuration, profiles: configuration.profiles.filter((profile) => profile.id !== profileId) };
+function listVisibleMacroIds(row: Row): string[] {
+  return row.slots.filter((slot) => slot.kind === 'macro' && slot.visible).map((slot) => slot.refId);
+}
+
+/** The macros that are visible in the row of `profile` and in no other row. */
+export function listExclusiveMacros({ defaultRow, profiles, macros }: Configuration, profile: Profile): Macro[] {
+  const otherRows = [defaultRow, ...profiles.filter(({ id }) => id !== profile.id).map(({ row }) => row)];
+  const sharedMacroIds = new Set(otherRows.flatMap(listVisibleMacroIds));
+  const ownMacroIds = new Set(listVisibleMacroIds(profile.row));
+  return macros.filter(({ id }) => ownMacroIds.has(id) && !sharedMacroIds.has(id));
+}
+
+export function deleteProfile(
+  configuration: Configuration,
+  profileId: string,
+  deletedMacros: readonly Macro[],
+): Configuration {
+  const profiles = configuration.profiles.filter((profile) => profile.id !== profileId);
+  return deletedMacros.reduce(deleteUserKey, { ...configuration, profiles });
 }
 
 /** Removes `packageName` from every other profile. An undefined `profileId` returns the app to the default row. */

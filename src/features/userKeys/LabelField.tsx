@@ -9,7 +9,7 @@ import type { EditedKey } from './useEditedKey';
 import { USER_KEY_KINDS } from './userKeyKinds';
 import type { UserKey } from './userKeyRules';
 
-/** The first field of a `UserKeyEditor`, with a keycap preview and, for a locked key, the reason that it is read-only. */
+/** The first field of a `UserKeyEditor`. It previews a macro's keycap; a custom key has `CustomKeyPreview`. */
 export function LabelField({ editedKey }: { editedKey: EditedKey<UserKey> }): ReactElement {
   const { control } = useFormContext<Pick<UserKey, 'label'>>();
   const label = useWatch({ control, name: 'label' }).trim();
@@ -28,7 +28,7 @@ export function LabelField({ editedKey }: { editedKey: EditedKey<UserKey> }): Re
         autoCorrect={false}
         readOnly={editedKey.isLocked}
         maxCharacterCount={LIMITS.maxLabelLength}
-        trailing={label !== '' && <Keycap label={label} variant="custom" />}
+        trailing={editedKey.kind === 'macro' && label !== '' && <Keycap label={label} variant="custom" />}
       />
     </>
   );

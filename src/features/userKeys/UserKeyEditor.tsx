@@ -54,7 +54,7 @@ export function UserKeyEditor<Values extends FieldValues>({
     const savedKey: UserKey = { ...key, ...values };
     finishEditing(
       (configuration) => saveUserKey(configuration, savedKey, profileId),
-      status === 'new' ? `Added “${savedKey.label}” to the end of the row` : `Saved “${savedKey.label}”`,
+      status === 'new' ? `Added “${savedKey.label}” to the function row` : `Saved “${savedKey.label}”`,
     );
   }
 
@@ -63,7 +63,7 @@ export function UserKeyEditor<Values extends FieldValues>({
   }
 
   const { title: kindTitle, premiumRule } = USER_KEY_KINDS[kind];
-  const title = `${status === 'stored' ? 'Edit' : 'New'} ${kindTitle.toLowerCase()}`;
+  const title = `${status === 'stored' ? 'Edit' : 'New'} ${kind === 'macro' ? 'macro' : 'key'}`;
   const unlockButton = <Button label="Unlock with Premium" onPress={() => router.navigate('/premium')} />;
 
   if (status === 'notFound') return <MissingItemScreen title={kindTitle} />;
