@@ -31,7 +31,9 @@ class ReplayStepsTest {
 
     @Test
     fun `typeText uses Shift, popups, both symbol pages and Enter`() {
-        assertEquals("É=[1]\n", replaySteps("""{"typeText":"É=[1]\n"}""").text)
+        val multiLineEditor = """"editor":{"inputType":131073}"""
+
+        assertEquals("É=[1]\n", replaySteps("""{"typeText":"É=[1]\n"}""", multiLineEditor).text)
     }
 
     @Test
