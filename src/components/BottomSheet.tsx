@@ -9,7 +9,7 @@ import { MAX_CONTENT_WIDTH_DP, RADIUS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { Text } from './Text';
-import { useKeyboardDismissal } from './useKeyboardDismissal';
+import { useOverlay } from './useOverlay';
 
 interface BottomSheetProps extends PageBodyProps {
   isVisible: boolean;
@@ -29,7 +29,7 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  useKeyboardDismissal(isVisible);
+  useOverlay(isVisible);
   return (
     <Portal>
       <Modal
@@ -61,7 +61,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 40 },
+  overlay: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 56 },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 20,
+    paddingLeft: SPACING.page,
     paddingRight: SPACING.small,
     paddingVertical: SPACING.gap,
   },

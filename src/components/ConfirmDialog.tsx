@@ -5,7 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { SPACING } from '../theme/tokens';
 import { Button } from './Button';
 import { Text } from './Text';
-import { useKeyboardDismissal } from './useKeyboardDismissal';
+import { useOverlay } from './useOverlay';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -31,7 +31,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
-  useKeyboardDismissal(isVisible);
+  useOverlay(isVisible);
   return (
     <Portal>
       <Dialog visible={isVisible} style={styles.dialog} onDismiss={onCancel}>

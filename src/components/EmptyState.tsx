@@ -36,6 +36,6 @@ export function EmptyState({ icon, title, description, tone, action }: EmptyStat
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.page, padding: 24 },
-  textColumn: { width: '100%', maxWidth: 300, gap: 4 },
+  textColumn: { width: '100%', maxWidth: 252, gap: 4 },
   text: { textAlign: 'center' },
 });

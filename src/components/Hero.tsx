@@ -22,7 +22,7 @@ export function Hero({ title, subtitle, hasTopMargin = false, children }: HeroPr
         {children}
       </View>
       <View style={styles.textColumn}>
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="headline">
           {title}
         </Text>
         <Text variant="row" color="textSecondary">

@@ -8,11 +8,12 @@ import { IconTile } from './IconTile';
 import { SwitchIndicator } from './Switch';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface RowContentProps {
   title: string;
   description?: string;
-  /** Shown in a tile. */
+  /** Shown in a tile, unless large text needs the width. */
   icon?: IconName;
   leading?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -35,6 +36,7 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const rowStyle = [
     styles.row,
     description !== undefined && styles.twoLineRow,
@@ -43,7 +45,7 @@ export function Row({
   ];
   const content = (
     <>
-      {icon && <IconTile icon={icon} />}
+      {icon && !isLargeText && <IconTile icon={icon} />}
       {leading}
       <View style={styles.textColumn}>
         <Text variant="row">{title}</Text>

@@ -17,7 +17,7 @@ interface SliderProps {
   step: number;
   /** Marks the middle of the track. */
   midpointLabel?: string;
-  /** Disables the slider and is shown below it. */
+  /** Disables the slider and is shown below the label. */
   disabledReason?: string;
   /** Returns whether the value was accepted. */
   onValueChange: (value: number) => boolean;
@@ -48,6 +48,7 @@ export function Slider({
           {valueText}
         </Text>
       </SplitLine>
+      {isDisabled && <Text color="textSecondary">{disabledReason}</Text>}
       <NativeSlider
         key={rejectionCount}
         accessibilityLabel={label}
@@ -60,7 +61,7 @@ export function Slider({
         thumbSize={THUMB_SIZE_DP}
         thumbTintColor={accentColor}
         minimumTrackTintColor={accentColor}
-        maximumTrackTintColor={colors.outline}
+        maximumTrackTintColor={`${colors.outline}99`}
         style={styles.slider}
         // TalkBack adjustments emit onValueChange but not onSlidingComplete.
         onValueChange={(nextValue) => {
@@ -75,7 +76,6 @@ export function Slider({
           </Text>
         </View>
       )}
-      {isDisabled && <Text color="textSecondary">{disabledReason}</Text>}
     </View>
   );
 }

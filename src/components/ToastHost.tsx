@@ -6,6 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { FADE_DURATION_MS, RADIUS, TYPOGRAPHY } from '../theme/tokens';
 import { Icon } from './Icon';
 
+const TOAST_DURATION_MS: number = 3000;
 const ANIMATION = { enter: FadeIn.duration(FADE_DURATION_MS), exit: FadeOut.duration(FADE_DURATION_MS) };
 
 /** Displays sonner-native's `toast` calls at the top, where the on-screen keyboard cannot cover them. */
@@ -16,6 +17,7 @@ export function ToastHost(): ReactElement {
       position="top-center"
       theme={isDark ? 'dark' : 'light'}
       visibleToasts={1}
+      duration={TOAST_DURATION_MS}
       animation={ANIMATION}
       icons={{
         success: <Icon name="check_circle" size={20} color="success" />,

@@ -30,6 +30,10 @@ export class FakeKeyValueStore implements KeyValueStore {
     return text === undefined ? undefined : JSON.parse(text);
   }
 
+  readSettings() {
+    return this.readJson('configuration').settings;
+  }
+
   writeJson(key: string, value: unknown) {
     this.writeText(key, JSON.stringify(value));
   }

@@ -6,11 +6,12 @@ import { MIN_TOUCH_TARGET_DP } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { useReorderContext, type ReorderItem } from './ReorderContext';
 
-const DRAG_DELAY_MS: number = 150;
+// `onPressIn` can run after the finger has lifted, which would start a drag that nothing ends.
+const DRAG_DELAY_MS: number = 20;
 
-/** Holding starts a drag; a tap opens the list's `MoveSheet`. */
+/** Drags its row. A tap opens the list's `MoveSheet`. */
 export function DragHandle({ index, label }: ReorderItem): ReactElement {
-  const { itemCount, moveItem, openMoveSheet } = useReorderContext();
+  const { itemCount, moveItem, recordDragStart, openMoveSheet } = useReorderContext();
   const startDrag = useReorderableDrag();
   const accessibilityActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
@@ -26,7 +27,10 @@ export function DragHandle({ index, label }: ReorderItem): ReactElement {
       onAccessibilityAction={(event) =>
         moveItem(index, event.nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
       }
-      onLongPress={startDrag}
+      onLongPress={() => {
+        recordDragStart({ index, label });
+        startDrag();
+      }}
       onPress={() => openMoveSheet({ index, label })}
     >
       {({ pressed }) => <Icon name="drag_indicator" color={pressed ? 'primary' : 'textSecondary'} />}

@@ -26,7 +26,7 @@ export function MoveSheet({ item, itemCount, onMove, onDismiss }: MoveSheetProps
   ];
   return (
     <BottomSheet isVisible title={`Move ${item.label}`} onDismiss={onDismiss}>
-      <Text aria-live="polite" color="textSecondary" style={styles.position}>
+      <Text aria-live="polite" color="textSecondary">
         {`Position ${item.index + 1} of ${itemCount}`}
       </Text>
       <View style={styles.grid}>
@@ -47,7 +47,6 @@ export function MoveSheet({ item, itemCount, onMove, onDismiss }: MoveSheetProps
 }
 
 const styles = StyleSheet.create({
-  position: { paddingHorizontal: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   button: { flexGrow: 1, flexBasis: '40%' },
 });

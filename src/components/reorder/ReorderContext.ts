@@ -8,6 +8,7 @@ export interface ReorderItem {
 export interface ReorderContextValue {
   itemCount: number;
   moveItem: (fromIndex: number, toIndex: number) => void;
+  recordDragStart: (item: ReorderItem) => void;
   openMoveSheet: (item: ReorderItem) => void;
 }
 

@@ -1,11 +1,14 @@
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import type { FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import DraggableList, { type ReorderableListProps as DraggableListProps } from 'react-native-reorderable-list';
 
 import { PAGE_MARGINS } from '../PageBody';
 import { MoveSheet } from './MoveSheet';
 import { ReorderContext, type ReorderItem } from './ReorderContext';
+import { useDragHandleTap } from './useDragHandleTap';
 
+const TOUCH_SLOP_DP: number = 8;
 const DRAGGED_CELL_STYLE = { opacity: 1, transform: [{ scale: 1.03 }] };
 
 interface ReorderableListProps<Item> extends Omit<DraggableListProps<Item>, 'onReorder'> {
@@ -17,7 +20,13 @@ interface ReorderableListProps<Item> extends Omit<DraggableListProps<Item>, 'onR
 export function ReorderableList<Item>({ onMove, ...listProps }: ReorderableListProps<Item>): ReactElement {
   const [selectedItem, setSelectedItem] = useState<ReorderItem | null>(null);
   const itemCount = listProps.data.length;
-  const context = useMemo(() => ({ itemCount, moveItem: onMove, openMoveSheet: setSelectedItem }), [itemCount, onMove]);
+  const { recordDragStart, handleDragEnd } = useDragHandleTap(setSelectedItem);
+  const context = useMemo(
+    () => ({ itemCount, moveItem: onMove, recordDragStart, openMoveSheet: setSelectedItem }),
+    [itemCount, onMove, recordDragStart],
+  );
+  // A horizontal drag belongs to a child, such as a text field or a horizontal scroll view.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-TOUCH_SLOP_DP, TOUCH_SLOP_DP]), []);
   return (
     <ReorderContext value={context}>
       <DraggableList
@@ -25,6 +34,8 @@ export function ReorderableList<Item>({ onMove, ...listProps }: ReorderableListP
         keyboardShouldPersistTaps="handled"
         cellAnimations={DRAGGED_CELL_STYLE}
         contentContainerStyle={PAGE_MARGINS}
+        panGesture={panGesture}
+        onDragEnd={handleDragEnd}
         onReorder={({ from, to }) => onMove(from, to)}
         {...listProps}
       />

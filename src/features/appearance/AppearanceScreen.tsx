@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { PageBody } from '../../components/PageBody';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedChoice } from '../../components/SegmentedChoice';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
@@ -78,6 +79,7 @@ export function AppearanceScreen(): ReactElement {
       </PageBody>
       {/* Below the controls, so that a change of height does not move the slider under the finger. */}
       <View accessible role="img" aria-label="Keyboard preview">
+        <SectionHeader title="Preview" style={styles.previewHeader} />
         <KeyboardPreview />
       </View>
     </Screen>
@@ -86,5 +88,6 @@ export function AppearanceScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.page },
+  previewHeader: { marginHorizontal: SPACING.page, marginTop: SPACING.small, marginBottom: SPACING.small },
   choice: { gap: SPACING.small },
 });

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { marginBottom: SPACING.small },
   row: { minHeight: 60, paddingVertical: SPACING.small },
-  enabledRow: { paddingLeft: 0 },
+  enabledRow: { paddingLeft: SPACING.small },
   footer: { gap: SPACING.gap, paddingTop: SPACING.small },
   hint: { paddingHorizontal: 4 },
 });

@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, type BannerProps } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import type { PurchaseResult } from '../../services/CompanionApi';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_TARGET_DP, RADIUS } from '../../theme/tokens';
-import type { PremiumPurchase } from './usePremiumPurchase';
+import type { PremiumPurchase, RequestResult } from './usePremiumPurchase';
 
-const BANNERS_BY_RESULT: Partial<Record<PurchaseResult, BannerProps>> = {
+const BANNERS_BY_RESULT: Partial<Record<RequestResult, BannerProps>> = {
   pending: {
     icon: 'hourglass_top',
     title: 'Payment pending',
-    description: 'Premium unlocks when Google Play confirms your payment.',
+    description: 'Premium unlocks once Google Play confirms it.',
   },
   nothingToRestore: {
     icon: 'info',
@@ -25,6 +24,12 @@ const BANNERS_BY_RESULT: Partial<Record<PurchaseResult, BannerProps>> = {
     icon: 'error',
     title: 'Couldn’t verify the purchase',
     description: 'Try Restore purchase. Google Play refunds a purchase that stays unverified.',
+  },
+  writeFailed: {
+    tone: 'error',
+    icon: 'error',
+    title: 'Couldn’t save your Premium status',
+    description: 'Free up some storage, then tap Restore purchase.',
   },
   storeUnavailable: { tone: 'error', icon: 'cloud_off', title: 'Store unavailable, try later' },
 };

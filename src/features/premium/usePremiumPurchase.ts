@@ -5,11 +5,14 @@ import { useServices } from '../../services/ServicesProvider';
 
 type PurchaseRequest = 'purchasePremium' | 'restorePurchases';
 
+/** A request rejects only when the entitlement cannot be stored. */
+export type RequestResult = PurchaseResult | 'writeFailed';
+
 export interface PremiumPurchase {
   product: PremiumProduct | 'loading' | 'unavailable';
   activeRequest: PurchaseRequest | null;
   /** The result of the last request; null while one is active. */
-  result: PurchaseResult | null;
+  result: RequestResult | null;
   reloadProduct: () => void;
   sendRequest: (request: PurchaseRequest) => Promise<void>;
 }
@@ -18,11 +21,11 @@ export function usePremiumPurchase(): PremiumPurchase {
   const { companion } = useServices();
   const [product, setProduct] = useState<PremiumPurchase['product']>('loading');
   const [activeRequest, setActiveRequest] = useState<PurchaseRequest | null>(null);
-  const [result, setResult] = useState<PurchaseResult | null>(null);
+  const [result, setResult] = useState<RequestResult | null>(null);
 
   const loadProduct = useCallback(() => {
     // A pending purchase is not stored, so only a query finds one from an earlier visit.
-    Promise.all([companion.getPremiumProduct(), companion.restorePurchases()]).then(
+    Promise.all([companion.getPremiumProduct(), companion.restorePurchases().catch(() => null)]).then(
       ([loadedProduct, queryResult]) => {
         setProduct(loadedProduct ?? 'unavailable');
         if (queryResult === 'pending') setResult(queryResult);
@@ -42,7 +45,7 @@ export function usePremiumPurchase(): PremiumPurchase {
   async function sendRequest(request: PurchaseRequest): Promise<void> {
     setActiveRequest(request);
     setResult(null);
-    setResult(await companion[request]().catch((): PurchaseResult => 'storeUnavailable'));
+    setResult(await companion[request]().catch((): RequestResult => 'writeFailed'));
     setActiveRequest(null);
   }
 

@@ -21,7 +21,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
             icon="error"
             tone="error"
             title="Something went wrong"
-            description="Your keyboard and saved settings aren’t affected."
+            description="The keyboard keeps working, and your saved settings aren’t affected."
           />
           <Card>
             <Text selectable variant="keycap" color="textSecondary">

@@ -5,9 +5,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { ToastHost } from '../../components/ToastHost';
+import { useIsOverlayOpen } from '../../components/useOverlay';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FONT_ASSETS } from '../../theme/tokens';
 import { useSetupState } from '../setup/SetupProvider';
@@ -20,6 +22,7 @@ export function RootNavigator(): ReactElement | null {
   const isFontSettled = isFontLoaded || fontError !== null;
   // The setup status selects the first screen.
   const isReady = useSetupState().status !== null && isFontSettled;
+  const isOverlayOpen = useIsOverlayOpen();
   const systemBarStyle = isDark ? 'light' : 'dark';
 
   useEffect(() => {
@@ -37,9 +40,15 @@ export function RootNavigator(): ReactElement | null {
       <NavigationBar style={systemBarStyle} />
       {/* Dialogs and sheets use this host, so that toasts are drawn above them. */}
       <Portal.Host>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        <View collapsable={false} aria-hidden={isOverlayOpen} style={styles.screens}>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        </View>
       </Portal.Host>
       <ToastHost />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -55,6 +55,17 @@ export class PhoneDriver {
     await this.page.goto(path);
   }
 
+  /** Follows the link on Home that has `title`. */
+  async openScreen(title: string): Promise<void> {
+    await this.app.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  }
+
+  /** Goes back to Home and opens the keyboard on its test field. */
+  async returnToTestField(): Promise<void> {
+    await this.app.getByRole('button', { name: 'Back', exact: true }).click();
+    await this.testField.click();
+  }
+
   async setDeviceState(change: Partial<DeviceState>): Promise<void> {
     await this.page.evaluate(
       ([key, changedFields]) => {
