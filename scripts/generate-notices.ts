@@ -102,16 +102,19 @@ const SOURCES: readonly NoticeSource[] = [
     ],
   },
   {
-    name: 'zxcvbn-ts and OpenSubtitles',
+    name: 'zxcvbn-ts, OpenSubtitles, Wikipedia',
     usage: 'Word ranks and names',
-    licenseName: 'ODC-BY',
+    licenseName: 'MIT, ODC-BY, CC BY-SA 4.0',
     texts: [
-      'Word ranks and first names come from the @zxcvbn-ts/language-en package, which has this notice.',
+      'Word ranks and names come from the @zxcvbn-ts/language-en package, which has this notice.',
       readPackageFile('@zxcvbn-ts/language-en/NOTICE.md'),
       'Open Data Commons Attribution License: https://opendatacommons.org/licenses/by/1-0/',
+      'Further word ranks are derived from English Wikipedia, by the Wikipedia contributors, CC BY-SA 4.0: https://creativecommons.org/licenses/by-sa/4.0/',
+      'First names come from dominictarr/random-name and surnames from arineng/arincli, through the same package.',
+      readSpdxLicense('MIT').replace('<year> <copyright holders>', 'the zxcvbn-ts contributors'),
     ],
   },
-  { name: 'CSpell dictionaries', usage: 'Developer words', licenseName: 'MIT', texts: readCspellLicenses() },
+  { name: 'CSpell dictionaries', usage: 'Developer words and company names', licenseName: 'MIT', texts: readCspellLicenses() },
   {
     name: 'LDNOOBW',
     usage: 'Words never suggested',

@@ -17,3 +17,7 @@ export function pressButton(name: string | RegExp) {
 export function fillField(label: string, text: string) {
   return performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
+
+export function moveSlider(label: string, value: number) {
+  return performAction(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+}
