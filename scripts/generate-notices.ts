@@ -114,7 +114,12 @@ const SOURCES: readonly NoticeSource[] = [
       readSpdxLicense('MIT').replace('<year> <copyright holders>', 'the zxcvbn-ts contributors'),
     ],
   },
-  { name: 'CSpell dictionaries', usage: 'Developer words and company names', licenseName: 'MIT', texts: readCspellLicenses() },
+  {
+    name: 'CSpell dictionaries',
+    usage: 'Developer words and company names',
+    licenseName: 'MIT',
+    texts: readCspellLicenses(),
+  },
   {
     name: 'LDNOOBW',
     usage: 'Words never suggested',

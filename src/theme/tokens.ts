@@ -14,14 +14,11 @@ export const MAX_CONTENT_WIDTH_DP: number = 640;
 
 export const FADE_DURATION_MS: number = 150;
 
-/** The bundled fonts, by family name. Roboto is a system font. */
+/** The bundled fonts, by family name. */
 export const FONT_ASSETS: Record<string, number> = {
   'JetBrainsMono-Medium': require('../../modules/keyboard/assets/fonts/JetBrainsMono-Medium.ttf') as number,
   'JetBrainsMono-Bold': require('../../modules/keyboard/assets/fonts/JetBrainsMono-Bold.ttf') as number,
 };
-
-const REGULAR: TextStyle = { fontFamily: 'Roboto', fontWeight: '400' };
-const MEDIUM: TextStyle = { ...REGULAR, fontWeight: '500' };
 
 /** JetBrains Mono draws sequences such as `->` and `!=` as one glyph unless contextual alternates are off. */
 const MONOSPACE: TextStyle = {
@@ -29,16 +26,17 @@ const MONOSPACE: TextStyle = {
   fontVariant: ['no-contextual', 'no-common-ligatures'],
 };
 
+/** Roboto is the default font. With an explicit `fontFamily`, Android would draw weight 500 as 400. */
 export const TYPOGRAPHY = {
-  headline: { ...MEDIUM, fontSize: 28, lineHeight: 36 },
-  title: { ...REGULAR, fontSize: 22, lineHeight: 28 },
-  subtitle: { ...MEDIUM, fontSize: 16, lineHeight: 22 },
-  row: { ...REGULAR, fontSize: 16, lineHeight: 22 },
-  button: { ...MEDIUM, fontSize: 15, lineHeight: 20 },
-  label: { ...MEDIUM, fontSize: 14, lineHeight: 20 },
-  body: { ...REGULAR, fontSize: 14, lineHeight: 20 },
-  badge: { ...MEDIUM, fontSize: 12, lineHeight: 16 },
-  caption: { ...REGULAR, fontSize: 12, lineHeight: 16 },
+  headline: { fontSize: 28, lineHeight: 36, fontWeight: '500' },
+  title: { fontSize: 22, lineHeight: 28 },
+  subtitle: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  row: { fontSize: 16, lineHeight: 22 },
+  button: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  body: { fontSize: 14, lineHeight: 20 },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  caption: { fontSize: 12, lineHeight: 16 },
   keycap: { ...MONOSPACE, fontSize: 13, lineHeight: 18 },
   code: { ...MONOSPACE, fontSize: 15, lineHeight: 22 },
   logo: { fontFamily: 'JetBrainsMono-Bold' },

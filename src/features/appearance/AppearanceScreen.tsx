@@ -78,8 +78,8 @@ export function AppearanceScreen(): ReactElement {
         </Card>
       </PageBody>
       {/* Below the controls, so that a change of height does not move the slider under the finger. */}
-      <View accessible role="img" aria-label="Keyboard preview">
-        <SectionHeader title="Preview" style={styles.previewHeader} />
+      <SectionHeader title="Preview" style={styles.previewHeader} />
+      <View accessible role="img" aria-label="Keyboard preview" style={styles.preview}>
         <KeyboardPreview />
       </View>
     </Screen>
@@ -89,5 +89,7 @@ export function AppearanceScreen(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.page },
   previewHeader: { marginHorizontal: SPACING.page, marginTop: SPACING.small, marginBottom: SPACING.small },
+  // In a short window the preview is cropped, so that the controls stay reachable.
+  preview: { maxHeight: '55%', overflow: 'hidden' },
   choice: { gap: SPACING.small },
 });
