@@ -6,7 +6,7 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig([
-  globalIgnores(['android/', 'dist/', 'playwright-report/', 'test-results/', '**/.expo/', '**/target/']),
+  globalIgnores(['**/android/', 'dist/', 'playwright-report/', 'test-results/', '**/.expo/', '**/target/']),
   expoConfig,
   {
     files: ['**/*.js'],

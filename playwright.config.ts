@@ -10,7 +10,7 @@ const baseURL = `http://127.0.0.1:${metroPort}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/support/waitForPreview.ts',
+  globalSetup: require.resolve('./test/e2e/support/waitForPreview'),
   forbidOnly: env.CI !== undefined,
   workers: 1,
   reporter: 'list',
@@ -19,6 +19,7 @@ export default defineConfig({
   use: { ...PHONE_OPTIONS, baseURL, launchOptions: getLaunchOptions(), screenshot: 'only-on-failure' },
   webServer: {
     command: 'npm run dev',
+    cwd: __dirname,
     url: `${baseURL}/status`,
     env: { METRO_PORT: metroPort, KEYBOARD_HOST_PORT: hostPort, BROWSER: 'none', CI: '1' },
     // A server on the default port could belong to another checkout.

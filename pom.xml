@@ -58,6 +58,8 @@
   </dependencyManagement>
 
   <build>
+    <sourceDirectory>src/main/kotlin</sourceDirectory>
+
     <pluginManagement>
       <plugins>
         <plugin>

@@ -9,7 +9,6 @@
 }
 
 body {
-  background: var(--page);
   color: var(--text);
   font:
     14px/20px Roboto,
@@ -162,7 +161,7 @@ main :is(input, textarea) {
     display: flex;
     align-items: center;
     justify-content: space-between;
-    min-height: 26px;
+    min-height: 24px;
   }
 
   select {
@@ -172,6 +171,7 @@ main :is(input, textarea) {
   }
 
   button {
+    min-height: 36px;
     margin-top: 12px;
   }
 }
@@ -182,6 +182,7 @@ main :is(input, textarea) {
     justify-content: center;
     gap: 32px;
     padding: 0 16px;
+    background: var(--page);
   }
 
   .phone {

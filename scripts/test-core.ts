@@ -1,5 +1,4 @@
-import { spawnSync } from 'node:child_process';
-
+import { runMavenBuild } from './host/buildHost';
 import { requireJavaToolchain } from './host/requireJavaToolchain';
 
 // Keeps warnings, errors and Surefire's report, and omits Maven's progress lines.
@@ -12,4 +11,7 @@ requireJavaToolchain();
 console.log('Compiling the Kotlin keyboard and its tests...');
 // A -Dtest=PATTERN argument usually matches in only one of the two Maven modules.
 const testArguments = ['test', '-Dsurefire.failIfNoSpecifiedTests=false', ...process.argv.slice(2)];
-process.exitCode = spawnSync('mvn', [...LOG_ARGUMENTS, ...testArguments], { stdio: 'inherit' }).status ?? 1;
+runMavenBuild([...LOG_ARGUMENTS, ...testArguments], process.stdout).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

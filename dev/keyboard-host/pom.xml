@@ -47,7 +47,6 @@
             <configuration>
               <sourceDirs>
                 <sourceDir>../../modules/keyboard/core/src/testFixtures/kotlin</sourceDir>
-                <sourceDir>src/main/kotlin</sourceDir>
               </sourceDirs>
             </configuration>
           </execution>

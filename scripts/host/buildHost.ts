@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Writable } from 'node:stream';
 
 const CORE_DIRECTORY = 'modules/keyboard/core';
 const HOST_DIRECTORY = 'dev/keyboard-host';
@@ -27,16 +28,21 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
+/** Runs a Maven phase that includes `compile`, and records which sources it built. */
+export async function runMavenBuild(mavenArguments: string[], output: Writable, signal?: AbortSignal): Promise<void> {
+  const sourceHash = hashSources();
+  rmSync(SOURCE_HASH_PATH, { force: true });
+  const maven = spawn('mvn', mavenArguments, { stdio: ['ignore', output, process.stderr], signal });
+  const [exitCode] = (await once(maven, 'exit')) as [number | null];
+  if (exitCode !== 0) throw new Error(`The Maven build failed with exitCode ${exitCode}.`);
+  writeFileSync(SOURCE_HASH_PATH, sourceHash);
+}
+
 /** Compiles the core and the development host if their sources changed. Build output goes to standard error. */
 export async function buildHost(signal?: AbortSignal): Promise<void> {
-  const sourceHash = hashSources();
-  if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === sourceHash) return;
+  if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === hashSources()) return;
   console.error('Compiling the Kotlin keyboard...');
-  rmSync(SOURCE_HASH_PATH, { force: true });
-  const maven = spawn('mvn', ['--quiet', 'compile'], { stdio: ['ignore', process.stderr, process.stderr], signal });
-  const [exitCode] = (await once(maven, 'exit')) as [number | null];
-  if (exitCode !== 0) throw new Error(`"mvn compile" failed with exitCode ${exitCode}.`);
-  writeFileSync(SOURCE_HASH_PATH, sourceHash);
+  await runMavenBuild(['--quiet', 'compile'], process.stderr, signal);
 }
 
 /** The arguments of `java` that run `mainClass`, a name relative to the host's package, after `buildHost`. */

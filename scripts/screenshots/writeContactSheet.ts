@@ -11,7 +11,7 @@ export async function writeContactSheet(
   await page.setContent(`
     <style>
       main { display: inline-grid; grid-template-columns: repeat(${columnCount}, auto); gap: 24px; padding: 2px; }
-      img { border-radius: 24px; outline: 1px solid #7f899e80; }
+      img { border-radius: 14px; outline: 1px solid #7f899e80; }
     </style>
     <main>${images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`).join('')}</main>
   `);
