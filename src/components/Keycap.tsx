@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   keycap: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.keycap },
   small: { minWidth: 26, minHeight: 28, paddingHorizontal: 9 },
   medium: { minWidth: 44, minHeight: 36, paddingHorizontal: 8 },
-  large: { minWidth: 76, minHeight: 58, paddingHorizontal: 16, borderRadius: RADIUS.field },
+  large: { minWidth: 76, minHeight: 58, paddingHorizontal: 13, borderRadius: RADIUS.field },
   largeLabel: { fontSize: 21, lineHeight: 28 },
   underline: { position: 'absolute', bottom: 4, width: 4, height: 2, borderRadius: 1 },
 });

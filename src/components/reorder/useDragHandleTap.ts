@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { ReorderItem } from './ReorderContext';
 
 const MAX_TAP_DURATION_MS: number = 700;
+const DROP_SETTLE_DELAY_MS: number = 100;
 
 interface DragListeners {
   recordDragStart: (item: ReorderItem) => void;
@@ -22,7 +23,8 @@ export function useDragHandleTap(onTap: (item: ReorderItem) => void): DragListen
 
   const detectTap = useCallback(() => {
     const drag = dragRef.current;
-    if (drag !== null && Date.now() - drag.startTimeMs <= MAX_TAP_DURATION_MS) onTap(drag.item);
+    if (drag === null || Date.now() - drag.startTimeMs > MAX_TAP_DURATION_MS) return;
+    setTimeout(() => onTap(drag.item), DROP_SETTLE_DELAY_MS);
   }, [onTap]);
 
   const handleDragEnd = useCallback(

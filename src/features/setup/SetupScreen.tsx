@@ -41,7 +41,7 @@ export function SetupScreen(): ReactElement {
 
   return (
     <Screen>
-      <Hero title={'The keys your phone\nwas missing'} subtitle="Two steps and you’re ready to type." hasTopMargin>
+      <Hero title="The keys your phone was&nbsp;missing" subtitle="Two steps and you’re ready to type." hasTopMargin>
         <SetupIllustration />
       </Hero>
       <StepCard

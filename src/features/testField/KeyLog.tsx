@@ -19,7 +19,7 @@ export function KeyLog({ entries, emptyMessage }: KeyLogProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View testID="keyLog" style={!isLargeText && styles.horizontalLog}>
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" style={styles.title}>
         Key log
       </Text>
       {entries.length === 0 ? (
@@ -53,6 +53,7 @@ export function KeyLog({ entries, emptyMessage }: KeyLogProps): ReactElement {
 
 const styles = StyleSheet.create({
   horizontalLog: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  title: { flexShrink: 0 },
   emptyMessage: { flexShrink: 1 },
   entries: { alignItems: 'center', gap: SPACING.gap, paddingVertical: 1 },
   textEntry: { maxWidth: 200 },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardSegment } from '../../components/Card';
@@ -10,12 +10,13 @@ import type { UserWord } from '../storedData/coreValues';
 import { useUpdateCoreValue } from '../storedData/useUpdateCoreValue';
 
 interface LearnedWordListProps {
+  ref?: Ref<FlashListRef<UserWord>>;
   words: readonly UserWord[];
   header?: ReactElement;
   emptyState: ReactElement;
 }
 
-export function LearnedWordList({ words, header, emptyState }: LearnedWordListProps): ReactElement {
+export function LearnedWordList({ ref, words, header, emptyState }: LearnedWordListProps): ReactElement {
   const updateCoreValue = useUpdateCoreValue();
 
   function deleteWord(word: string): void {
@@ -24,6 +25,7 @@ export function LearnedWordList({ words, header, emptyState }: LearnedWordListPr
 
   return (
     <FlashList
+      ref={ref}
       data={words}
       keyExtractor={({ word }) => word}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -9,9 +10,16 @@ import type { UserWord } from '../storedData/coreValues';
 import { LearnedWordList } from './LearnedWordList';
 
 export function LearnedWordSearch({ words }: { words: readonly UserWord[] }): ReactElement {
+  const listRef = useRef<FlashListRef<UserWord>>(null);
   const [query, setQuery] = useState('');
   const normalizedQuery = query.trim().toLowerCase();
   const matchingWords = words.filter(({ word }) => word.toLowerCase().includes(normalizedQuery));
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <>
       <View style={PAGE_MARGINS}>
@@ -19,12 +27,11 @@ export function LearnedWordSearch({ words }: { words: readonly UserWord[] }): Re
           autoFocus
           label={`Search ${formatCount(words.length, 'word')}`}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
         />
       </View>
-      {/* The key resets the scroll offset for each query. */}
       <LearnedWordList
-        key={normalizedQuery}
+        ref={listRef}
         words={matchingWords}
         emptyState={<EmptyState icon="search_off" title="No matching words" description="Try fewer letters." />}
       />
