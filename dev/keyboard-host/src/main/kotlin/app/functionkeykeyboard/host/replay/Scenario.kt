@@ -1,6 +1,5 @@
 package app.functionkeykeyboard.host.replay
 
-import app.functionkeykeyboard.core.macro.MacroStep
 import kotlinx.serialization.Serializable
 import kotlinx.serialization.json.Json
 import kotlinx.serialization.json.JsonElement
@@ -33,7 +32,7 @@ class ScenarioEditor(
 class ScenarioCustomKey(val label: String, val output: String)
 
 @Serializable
-class ScenarioMacro(val label: String, val steps: List<MacroStep>)
+class ScenarioMacro(val label: String, val steps: List<ScenarioMacroStep>)
 
 @Serializable
 class ScenarioProfile(val preset: String, val packageNames: List<String>, val isTerminal: Boolean = false)

@@ -57,6 +57,13 @@ class ReplayScenarioFieldsTest {
     }
 
     @Test
+    fun `macro step may have empty fields of the other step type`() {
+        val macros = """"macros":[{"label":"a","steps":[{"type":"text","text":"a","modifiers":[],"keyCode":null}]}]"""
+
+        assertEquals("a", replaySteps("""{"tap":"macro:a"}""", macros, PREMIUM).text)
+    }
+
+    @Test
     fun `macro is locked by default`() {
         assertContains(getReplayError("""{"tap":"macro:ls"}""", MACRO), "no node")
     }
