@@ -51,7 +51,7 @@ export function ControlPanel(): ReactElement {
   return (
     <aside className="control-panel" aria-label="Simulated phone">
       <h2>Simulated phone</h2>
-      <p>Click a text field to open the keyboard. Hold a key to long-press it, and drag a row to scroll it.</p>
+      <p>Click a text field to open the keyboard. Hold a key to long-press; drag a row to scroll.</p>
 
       <h3>Device</h3>
       <Select
