@@ -21,6 +21,11 @@ main :is(input, textarea) {
   scroll-margin: 32px;
 }
 
+/* A browser would treat a touch drag on a list's reorder handle as a scroll, and cancel it. */
+[aria-label^='Reorder '] {
+  touch-action: none;
+}
+
 .phone {
   position: relative;
   display: flex;
