@@ -14,7 +14,7 @@ export function CustomKeyPreview({ label, output }: Pick<CustomKey, 'label' | 'o
   return (
     <Card style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
       <Keycap label={label.trim() || '…'} variant="illustration" size="large" style={styles.content} />
-      <Icon name="arrow_downward" size={20} color="onPrimaryContainer" />
+      <Icon name="arrow_forward" size={20} color="onPrimaryContainer" />
       <Text
         variant={output === '' ? 'row' : 'code'}
         color="onPrimaryContainer"
@@ -28,7 +28,7 @@ export function CustomKeyPreview({ label, output }: Pick<CustomKey, 'label' | 'o
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 6, paddingTop: 20 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', paddingBottom: 20 },
   content: { maxWidth: '100%' },
   output: { textAlign: 'center' },
 });

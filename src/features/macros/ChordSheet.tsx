@@ -46,18 +46,19 @@ export function ChordSheet({ initialChord, onSubmit, onDismiss }: ChordSheetProp
   return (
     <BottomSheet isVisible title="Key combo" isScrollable={false} footer={footer} onDismiss={onDismiss}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={styles.modifiers}>
-          {MODIFIERS.map((modifier) => (
-            <SelectableKey
-              key={modifier}
-              isModifier
-              label={MODIFIER_LABELS[modifier]}
-              isSelected={modifiers.includes(modifier)}
-              onPress={() => toggleModifier(modifier)}
-            />
-          ))}
-        </View>
-        <PcKeyPicker selectedKeyCode={keyCode} onSelect={setKeyCode} />
+        <PcKeyPicker selectedKeyCode={keyCode} onSelect={setKeyCode}>
+          <View style={styles.modifiers}>
+            {MODIFIERS.map((modifier) => (
+              <SelectableKey
+                key={modifier}
+                isModifier
+                label={MODIFIER_LABELS[modifier]}
+                isSelected={modifiers.includes(modifier)}
+                onPress={() => toggleModifier(modifier)}
+              />
+            ))}
+          </View>
+        </PcKeyPicker>
       </ScrollView>
     </BottomSheet>
   );

@@ -25,8 +25,8 @@ describe('steps', () => {
 
     await pressButton('Add key combo');
     await fillField('Search keys', 'print');
-    await pressControl('checkbox', 'Alt');
     await pressControl('radio', /Print Screen/);
+    await pressControl('checkbox', 'Alt');
     await pressButton('Add step');
 
     expect(await saveAndReadSteps()).toEqual([{ type: 'chord', modifiers: ['alt'], keyCode: 120 }]);

@@ -1,5 +1,5 @@
-import { Fragment, memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
@@ -27,15 +27,26 @@ const PcKeyOption = memo(function PcKeyOption({ pcKey, isSelected, onSelect }: P
 
 interface PcKeyPickerProps {
   selectedKeyCode: number | undefined;
+  /** Shown above the keys, except during a search, whose results need the space above the keyboard. */
+  children: ReactNode;
   onSelect: (keyCode: number) => void;
 }
 
-export function PcKeyPicker({ selectedKeyCode, onSelect }: PcKeyPickerProps): ReactElement {
+export function PcKeyPicker({ selectedKeyCode, children, onSelect }: PcKeyPickerProps): ReactElement {
   const [query, setQuery] = useState('');
   const groups = searchPcKeys(query);
+  const selectKey = useCallback(
+    (keyCode: number) => {
+      onSelect(keyCode);
+      setQuery('');
+      Keyboard.dismiss();
+    },
+    [onSelect],
+  );
   return (
     <>
       <SearchField label="Search keys" value={query} onChangeText={setQuery} />
+      {query === '' && children}
       {groups.length === 0 && (
         <EmptyState
           icon="search_off"
@@ -52,7 +63,7 @@ export function PcKeyPicker({ selectedKeyCode, onSelect }: PcKeyPickerProps): Re
                 key={key.keyCode}
                 pcKey={key}
                 isSelected={key.keyCode === selectedKeyCode}
-                onSelect={onSelect}
+                onSelect={selectKey}
               />
             ))}
           </View>

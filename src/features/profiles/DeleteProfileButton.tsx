@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { RowGroup } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
+import { formatCount } from '../../components/formatCount';
 import { CheckboxRow } from '../../components/Row';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useConfiguration, useUpdateConfiguration } from '../configuration/ConfigurationProvider';
@@ -31,7 +32,7 @@ export function DeleteProfileButton({ profile, onDeleted }: DeleteProfileButtonP
       {macros.length > 0 && (
         <RowGroup style={{ backgroundColor: colors.background }}>
           <CheckboxRow
-            title={`Also delete ${macros.length === 1 ? 'the macro' : `the ${macros.length} macros`} that no other row shows`}
+            title={`Also delete ${formatCount(macros.length, 'macro')} that no other row shows`}
             value={shouldDeleteMacros}
             onValueChange={setShouldDeleteMacros}
           />

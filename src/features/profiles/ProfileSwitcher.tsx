@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ActionChip } from '../../components/ActionChip';
+import { formatCount } from '../../components/formatCount';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
 import { useConfiguration } from '../configuration/ConfigurationProvider';
 import type { Profile } from '../configuration/schemas';
-import { formatAppCount } from './installedApps';
 import { canAddProfile, PROFILE_LIMIT_MESSAGE } from './profileRules';
 
 /** Selects the edited row through the `profileId` parameter of the route. An undefined profile is the default row. */
@@ -41,7 +41,7 @@ export function ProfileSwitcher({ selectedProfile }: { selectedProfile: Profile 
         aria-checked={isSelected}
         icon={profile ? profileIcon : 'grid_view'}
         title={profile?.name ?? defaultRowName}
-        description={profile ? formatAppCount(profile.packageNames.length) : 'Every app without a profile'}
+        description={profile ? formatCount(profile.packageNames.length, 'app') : 'Every app without a profile'}
         trailing={isSelected && <Icon name="check" color="primary" />}
         onPress={() => selectProfile(profile?.id)}
       />

@@ -9,8 +9,3 @@ export function searchApps(apps: readonly InstalledApp[], query: string): Instal
   const term = query.trim().toLowerCase();
   return apps.filter((app) => [app.label, app.packageName].some((text) => text.toLowerCase().includes(term)));
 }
-
-export function formatAppCount(appCount: number): string {
-  if (appCount === 0) return 'No apps yet';
-  return appCount === 1 ? '1 app' : `${appCount} apps`;
-}
