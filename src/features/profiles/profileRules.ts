@@ -4,7 +4,7 @@ import { LIMITS } from '../configuration/limits';
 import { excludeNames, includesName } from '../configuration/names';
 import { ProfileNameSchema, type Profile } from '../configuration/schemas';
 
-export const DUPLICATE_PROFILE_NAME_MESSAGE: string = 'You already have a profile with this name.';
+const DUPLICATE_PROFILE_NAME_MESSAGE: string = 'You already have a profile with this name.';
 export const PROFILE_LIMIT_MESSAGE: string = `You can have up to ${LIMITS.maxProfileCount} profiles.`;
 
 export function canAddProfile(profiles: readonly Profile[]): boolean {

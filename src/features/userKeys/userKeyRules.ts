@@ -9,7 +9,7 @@ import type { UserKeyKind } from './userKeyKinds';
 export type UserKey = CustomKey | Macro;
 export type UserKeys = Pick<Configuration, 'customKeys' | 'macros'>;
 
-export const DUPLICATE_LABEL_MESSAGE: string = 'You already have a key with this label.';
+const DUPLICATE_LABEL_MESSAGE: string = 'You already have a key with this label.';
 export const USER_KEY_LIMIT_MESSAGE: string = `You can have up to ${LIMITS.maxUserKeyCount} custom keys and macros together.`;
 
 export function getUserKeyKind(key: UserKey): UserKeyKind {
