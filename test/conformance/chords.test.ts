@@ -2,7 +2,7 @@ import { describe, it } from 'node:test';
 
 import { assertCases } from './support/assertCases';
 import { readTable } from './support/dataFiles';
-import { createLanguageScenario, RAW_EDITOR, type ReplayResult, type Step } from './support/replay';
+import { createLanguageScenario, RAW_EDITOR, type EditorEvent, type ReplayResult, type Step } from './support/replay';
 import { encodeEvents, removeModifierEvents, TERMINAL_KEYS } from './support/terminalKeys';
 
 const CTRL_META_STATE = 0x3000;
@@ -25,7 +25,7 @@ function createChordScenario(chord: string) {
   return { editor: RAW_EDITOR, steps: chord.split(/\+(?=.)/).map(createStep) };
 }
 
-function createKeyPress(keyCode: number, metaState: number) {
+function createKeyPress(keyCode: number, metaState: number): EditorEvent[] {
   return ['keyDown', 'keyUp'].map((type) => ({ type, keyCode, metaState }));
 }
 
