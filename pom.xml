@@ -75,6 +75,9 @@
               <arg>-Werror</arg>
               <arg>-Xsuppress-version-warnings</arg>
               <arg>-Xjdk-release=${jdk.release}</arg>
+              <!-- An Android build compiles each lambda to a class. The JVM default generates them at first use. -->
+              <arg>-Xlambdas=class</arg>
+              <arg>-Xsam-conversions=class</arg>
             </args>
             <compilerPlugins>
               <plugin>kotlinx-serialization</plugin>
