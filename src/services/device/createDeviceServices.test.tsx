@@ -1,18 +1,19 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { AppState, PermissionsAndroid } from 'react-native';
 
-import { storeModule } from '../../../modules/keyboard';
+import { documentModule, storeModule } from '../../../modules/keyboard';
 import { createDeviceServices } from './createDeviceServices';
 
 jest.mock('../../../modules/keyboard', () => ({
+  documentModule: { createDocument: jest.fn(), writeDocument: jest.fn() },
   storeModule: { notifyStoreChanged: jest.fn(), addListener: jest.fn() },
   NativeKeyLogField: 'NativeKeyLogField',
   NativeKeyboardPreview: 'NativeKeyboardPreview',
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ Directory: { pickDirectoryAsync: jest.fn() }, File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 // Under Jest, react-native-mmkv keeps its values in memory and never calls Nitro.
 jest.mock('react-native-nitro-modules', () => ({}));
 
@@ -80,27 +81,22 @@ describe('system', () => {
 });
 
 describe('backup files', () => {
-  it('writes a JSON file in the picked directory', async () => {
-    const writes = [];
-    Directory.pickDirectoryAsync.mockResolvedValue({
-      createFile: (name, mimeType) => ({ write: (text) => writes.push([name, mimeType, text]) }),
-    });
+  it('writes the text to the document that the save dialog created', async () => {
+    documentModule.createDocument.mockImplementation(async (fileName) => `content://downloads/${fileName}`);
 
     expect(await backupFiles.saveFile('backup.json', '{}')).toBe(true);
-    expect(writes).toEqual([['backup.json', 'application/json', '{}']]);
+    expect(documentModule.writeDocument).toHaveBeenCalledWith('content://downloads/backup.json', '{}');
   });
 
-  it('resolves to false when the directory picker is cancelled', async () => {
-    Directory.pickDirectoryAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_PICKER_CANCELLED' }));
+  it('resolves to false when the save dialog is cancelled', async () => {
+    documentModule.createDocument.mockResolvedValue(null);
 
     expect(await backupFiles.saveFile('backup.json', '{}')).toBe(false);
   });
 
-  it('rejects when the file cannot be created', async () => {
-    const createFile = () => {
-      throw new Error('No space left on device');
-    };
-    Directory.pickDirectoryAsync.mockResolvedValue({ createFile });
+  it('rejects when the document cannot be written', async () => {
+    documentModule.createDocument.mockResolvedValue('content://downloads/7');
+    documentModule.writeDocument.mockRejectedValueOnce(new Error('No space left on device'));
 
     await expect(backupFiles.saveFile('backup.json', '{}')).rejects.toThrow('No space left on device');
   });

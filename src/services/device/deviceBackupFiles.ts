@@ -1,22 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
+import { documentModule } from '../../../modules/keyboard';
 import type { BackupFiles, PickedFile } from '../BackupFiles';
 
-function isPickerCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
-}
-
 async function saveFile(fileName: string, text: string): Promise<boolean> {
-  try {
-    const directory = await Directory.pickDirectoryAsync();
-    // If fileName exists, the document provider adds a suffix instead of overwriting it.
-    directory.createFile(fileName, 'application/json').write(text);
-    return true;
-  } catch (error) {
-    if (isPickerCancellation(error)) return false;
-    throw error;
-  }
+  const uri = await documentModule.createDocument(fileName, 'application/json');
+  if (uri === null) return false;
+  await documentModule.writeDocument(uri, text);
+  return true;
 }
 
 async function pickFile(): Promise<PickedFile | null> {
