@@ -8,6 +8,12 @@ const OUTPUT_PATH = 'modules/keyboard/assets/emoji.json';
 const FONT_EMOJI_VERSION = 15.1;
 const SKIN_TONES = [1, 2, 3, 4, 5];
 
+// Model-labelled: the emoji that chat uses most, in approximate order of frequency.
+const POPULAR_EMOJI =
+  '😂 ❤️ 🤣 👍 😭 🙏 😊 😘 🥰 😍 🎉 😁 🙂 😀 💕 🥺 😅 🔥 🤦 🤷 🙄 😆 🤗 😉 🎂 🤔 👏 😳 🥳 😎 👌 😢 💪 ✨ 👀 💯 😡 👋 ✅ 🚀'.split(
+    ' ',
+  );
+
 // Group 2 holds components, such as the bare skin tones.
 const CATEGORIES = [
   { group: 0, name: 'Smileys', icon: 'mood' },
@@ -38,6 +44,7 @@ interface TableEmoji {
   name: string;
   keywords: string[];
   toneVariants?: string[];
+  popularityRank?: number;
 }
 
 function isInFont(emoji: SourceEmoji): boolean {
@@ -55,6 +62,7 @@ function convertEmoji(source: SourceEmoji): TableEmoji {
     // A flag's two-letter region code would match ordinary words, such as "it", "be" and "my".
     keywords: tags.filter((tag) => /^[a-z]+$/.test(tag) && !nameWords.includes(tag) && !isRegionCode(tag, source)),
     ...(toneVariants.length === SKIN_TONES.length && { toneVariants }),
+    ...(POPULAR_EMOJI.includes(source.emoji) && { popularityRank: POPULAR_EMOJI.indexOf(source.emoji) }),
   };
 }
 
