@@ -37,7 +37,12 @@ fun decodeStep(element: JsonElement): Step {
 
 @Serializable
 private class TapStep(val tap: String) : Step {
-    override fun applyTo(session: ReplaySession): Unit = session.keyboard.tapKey(tap)
+    override fun applyTo(session: ReplaySession) {
+        val keyboard = session.keyboard
+        // An idle bar shows the tools without a toggle.
+        if (tap == "toolsToggle" && keyboard.findNode(tap) == null && keyboard.findNode("editPanel") != null) return
+        keyboard.tapKey(tap)
+    }
 }
 
 @Serializable
