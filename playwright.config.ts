@@ -12,7 +12,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: require.resolve('./test/e2e/support/waitForPreview'),
   forbidOnly: env.CI !== undefined,
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
