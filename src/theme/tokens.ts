@@ -14,17 +14,16 @@ export const MAX_CONTENT_WIDTH_DP: number = 640;
 
 export const FADE_DURATION_MS: number = 150;
 
-/** The bundled fonts, by family name. */
+/**
+ * The bundled fonts, by family name. React Native on Android ignores `fontVariant: ['no-contextual']` and would draw
+ * `->` and `!=` as ligatures, so the files were made with `pyftsubset --unicodes='*' --layout-features-=calt`.
+ */
 export const FONT_ASSETS: Record<string, number> = {
   'JetBrainsMono-Medium': require('../../modules/keyboard/assets/fonts/JetBrainsMono-Medium.ttf') as number,
   'JetBrainsMono-Bold': require('../../modules/keyboard/assets/fonts/JetBrainsMono-Bold.ttf') as number,
 };
 
-/** JetBrains Mono draws sequences such as `->` and `!=` as one glyph unless contextual alternates are off. */
-const MONOSPACE: TextStyle = {
-  fontFamily: 'JetBrainsMono-Medium',
-  fontVariant: ['no-contextual', 'no-common-ligatures'],
-};
+const MONOSPACE: TextStyle = { fontFamily: 'JetBrainsMono-Medium' };
 
 /** Roboto is the default font. With an explicit `fontFamily`, Android would draw weight 500 as 400. */
 export const TYPOGRAPHY = {
