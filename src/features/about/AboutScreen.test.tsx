@@ -16,3 +16,12 @@ it('opens the license text of a notice', async () => {
 
   expect(screen.getByText('SIL OPEN FONT LICENSE')).toBeOnTheScreen();
 });
+
+it('leads to the license text of a library', async () => {
+  await renderApp('/about');
+
+  await pressButton(/Open-source libraries/);
+  await pressButton(/@babel\/runtime/);
+
+  expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
+});

@@ -1,19 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 
-import { BottomSheet } from '../../components/BottomSheet';
 import { RowGroup } from '../../components/Card';
 import { NavigationRow, Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { APP_NAME, APP_VERSION } from './appInfo';
 import { AppLogo } from './AppLogo';
+import { NoticeRow } from './NoticeRow';
 import notices from './notices.json';
 
-type Notice = (typeof notices)[number];
-
 export function AboutScreen(): ReactElement {
-  const [openNotice, setOpenNotice] = useState<Notice | null>(null);
   return (
     <Screen title="About">
       <RowGroup>
@@ -51,25 +48,15 @@ export function AboutScreen(): ReactElement {
 
       <SectionHeader title="Notices and licenses" />
       <RowGroup>
+        <NavigationRow
+          title="Open-source libraries"
+          description="The code that the app is built with"
+          onPress={() => router.navigate('/libraries')}
+        />
         {notices.map((notice) => (
-          <NavigationRow
-            key={notice.name}
-            title={notice.name}
-            description={`${notice.usage} · ${notice.licenseName}`}
-            onPress={() => setOpenNotice(notice)}
-          />
+          <NoticeRow key={notice.name} notice={notice} />
         ))}
       </RowGroup>
-
-      {openNotice && (
-        <BottomSheet isVisible title={openNotice.name} onDismiss={() => setOpenNotice(null)}>
-          {openNotice.paragraphs.map((paragraph, index) => (
-            <Text key={index} selectable color="textSecondary">
-              {paragraph}
-            </Text>
-          ))}
-        </BottomSheet>
-      )}
     </Screen>
   );
 }
