@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
@@ -50,11 +51,25 @@ it('detects a permission that was granted in the system settings', async () => {
   expect(screen.getByText('You’re ready to dictate')).toBeVisible();
 });
 
-it('returns to the previous app after a grant', async () => {
+describe('"Back to typing"', () => {
   const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
-  await renderMicrophone('granted');
 
-  await pressButton('Back to typing');
+  async function returnToEditor({ isKeyboardVisible }) {
+    exitApp.mockClear();
+    KeyboardController.isVisible.mockReturnValue(isKeyboardVisible);
+    await renderMicrophone('granted');
+    await pressButton('Back to typing');
+  }
 
-  expect(exitApp).toHaveBeenCalledTimes(1);
+  it('leaves the app when the editor is in another app', async () => {
+    await returnToEditor({ isKeyboardVisible: false });
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays in the app when the editor is its own', async () => {
+    await returnToEditor({ isKeyboardVisible: true });
+
+    expect(exitApp).not.toHaveBeenCalled();
+  });
 });

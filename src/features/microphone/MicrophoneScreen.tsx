@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { toast } from 'sonner-native';
 
 import { Button } from '../../components/Button';
@@ -31,15 +32,16 @@ const MESSAGES: Record<MicrophonePermission, EmptyStateProps> = {
   },
 };
 
-/** Returns to the app from which the keyboard opened this screen. The next launch then shows Home. */
-function returnToPreviousApp(): void {
-  navigateBack();
-  BackHandler.exitApp();
-}
-
 export function MicrophoneScreen(): ReactElement {
   const { system } = useServices();
   const { permission, requestPermission } = useMicrophonePermission();
+  // The keyboard opens this screen. It covers this app's window at that time only when the editor is in this app.
+  const [isEditorInThisApp] = useState(() => KeyboardController.isVisible());
+
+  function returnToEditor(): void {
+    navigateBack();
+    if (!isEditorInThisApp) BackHandler.exitApp();
+  }
 
   function openAppSettings(): void {
     system.openAppSettings().catch(() => toast.error(`Couldn’t open settings. Find ${APP_NAME} under Settings, Apps.`));
@@ -48,7 +50,7 @@ export function MicrophoneScreen(): ReactElement {
   const buttons: Record<MicrophonePermission, ReactElement> = {
     requestable: <Button label="Allow microphone" onPress={requestPermission} />,
     blocked: <Button label="Open app settings" trailingIcon="open_in_new" onPress={openAppSettings} />,
-    granted: <Button label="Back to typing" onPress={returnToPreviousApp} />,
+    granted: <Button label="Back to typing" onPress={returnToEditor} />,
   };
 
   return (
