@@ -27,9 +27,9 @@ export class LenientReader {
   }
 
   /** Omits each item for which `readItem` returns undefined. */
-  readList<Item>(readItem: (reader: LenientReader) => Item | undefined): Item[] | undefined {
+  readList<Item>(readItem: (reader: LenientReader, index: number) => Item | undefined): Item[] | undefined {
     return this.readValue(ArraySchema)
-      ?.map((item, index) => readItem(new LenientReader(item, this.problems, `${this.path}[${index}]`)))
+      ?.map((item, index) => readItem(new LenientReader(item, this.problems, `${this.path}[${index}]`), index))
       .filter((item) => item !== undefined);
   }
 

@@ -58,6 +58,12 @@ it('keeps a profile whose row is unreadable, with the built-in row', () => {
   ]);
 });
 
+it('gives distinct names to profiles whose names are unreadable', () => {
+  const { profiles } = readValue({ profiles: [{ id: 'first' }, { id: 'second' }] }).configuration;
+
+  expect(profiles.map(({ name }) => name)).toEqual(['Recovered profile 1', 'Recovered profile 2']);
+});
+
 describe('properties', () => {
   const mistypedValue = createMistypedArbitrary(storageFixture.configuration);
 

@@ -23,8 +23,6 @@ export interface ReadResult {
   problems: string[];
 }
 
-const FALLBACK_PROFILE_NAME: string = 'Recovered profile';
-
 function readSettings(reader: LenientReader, defaults: Settings): Settings {
   const fields = Object.entries(SettingsSchema.entries).map(([name, schema]): [string, unknown] => [
     name,
@@ -48,12 +46,13 @@ function readRow(reader: LenientReader): Row {
   );
 }
 
-function recoverProfile(reader: LenientReader): Profile | undefined {
+/** `index` keeps the fallback names distinct, which an import requires. */
+function recoverProfile(reader: LenientReader, index: number): Profile | undefined {
   const id = reader.getField('id').readValue(ProfileSchema.entries.id);
   if (id === undefined) return undefined;
   return {
     id,
-    name: reader.getField('name').readValue(ProfileSchema.entries.name) ?? FALLBACK_PROFILE_NAME,
+    name: reader.getField('name').readValue(ProfileSchema.entries.name) ?? `Recovered profile ${index + 1}`,
     packageNames: reader.getField('packageNames').readList((item) => item.readValue(PackageNameSchema)) ?? [],
     isTerminal: reader.getField('isTerminal').readValue(ProfileSchema.entries.isTerminal) ?? false,
     row: readRow(reader.getField('row')),
@@ -63,12 +62,12 @@ function recoverProfile(reader: LenientReader): Profile | undefined {
 /** Keeps the first readable entry for each `id`. */
 function readEntities<Entity extends { id: string }>(
   reader: LenientReader,
-  readEntity: (item: LenientReader) => Entity | undefined,
+  readEntity: (item: LenientReader, index: number) => Entity | undefined,
 ): Entity[] {
   const usedIds = new Set<unknown>();
   const unusedIdSchema = v.custom<string>((id) => !usedIds.has(id), 'An earlier entry has the same id.');
-  const entities = reader.readList((item) => {
-    const entity = readEntity(item);
+  const entities = reader.readList((item, index) => {
+    const entity = readEntity(item, index);
     if (entity === undefined || item.getField('id').readValue(unusedIdSchema) === undefined) return undefined;
     usedIds.add(entity.id);
     return entity;
@@ -96,7 +95,10 @@ export function readConfiguration(text: string | undefined, defaultSettings: Set
     defaultRow: readRow(root.getField('defaultRow')),
     customKeys: readEntities(root.getField('customKeys'), (item) => item.readValue(CustomKeySchema)),
     macros: readEntities(root.getField('macros'), (item) => item.readValue(MacroSchema)),
-    profiles: readEntities(root.getField('profiles'), (item) => item.readValue(ProfileSchema) ?? recoverProfile(item)),
+    profiles: readEntities(
+      root.getField('profiles'),
+      (item, index) => item.readValue(ProfileSchema) ?? recoverProfile(item, index),
+    ),
   };
   return { configuration, problems: [...problems] };
 }
