@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH_DP, RADIUS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { Text } from './Text';
+import { useBottomInset } from './useBottomInset';
+import { useIsCompactHeight } from './useIsCompactHeight';
 import { useOverlay } from './useOverlay';
 
 interface BottomSheetProps extends PageBodyProps {
@@ -17,7 +17,10 @@ interface BottomSheetProps extends PageBodyProps {
   onDismiss: () => void;
 }
 
-/** The sheet is as tall as its content, or has its maximum height when `isScrollable` is false. */
+/**
+ * The sheet is as tall as its content, or has its maximum height when `isScrollable` is false.
+ * At a compact height, `footer` moves beside the title, which leaves more room for the content.
+ */
 export function BottomSheet({
   isVisible,
   title,
@@ -27,30 +30,27 @@ export function BottomSheet({
   onDismiss,
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  useOverlay(isVisible);
+  const bottomInset = useBottomInset();
+  const isCompact = useIsCompactHeight();
+  const isOpen = useOverlay(isVisible);
   return (
     <Portal>
       <Modal
-        visible={isVisible}
+        visible={isOpen}
         overlayAccessibilityLabel="Dismiss"
-        style={styles.overlay}
+        style={[styles.overlay, !isCompact && styles.insetOverlay]}
         contentContainerStyle={[styles.sheet, !isScrollable && styles.fill, { backgroundColor: colors.surface }]}
         onDismiss={onDismiss}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.body, { paddingBottom: Math.max(insets.bottom, keyboardHeight) }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+        <View role="dialog" aria-label={title} style={[styles.body, { paddingBottom: bottomInset }]}>
+          <View style={[styles.header, isCompact && styles.compactHeader]}>
+            <Text role="heading" variant="title" numberOfLines={isCompact ? 1 : 2} style={styles.title}>
               {title}
             </Text>
+            {isCompact && <View style={styles.compactFooter}>{footer}</View>}
             <IconButton icon="close" label="Close" onPress={onDismiss} />
           </View>
-          <PageBody isScrollable={isScrollable} footer={footer}>
+          <PageBody isScrollable={isScrollable} footer={!isCompact && footer}>
             {children}
           </PageBody>
         </View>
@@ -61,7 +61,8 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 56 },
+  overlay: { justifyContent: 'flex-end', marginBottom: 0 },
+  insetOverlay: { paddingTop: 56 },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -78,4 +79,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.small,
     paddingVertical: SPACING.gap,
   },
+  compactHeader: { paddingVertical: SPACING.small },
+  compactFooter: { flexShrink: 1 },
+  title: { flex: 1, paddingHorizontal: 4 },
 });

@@ -31,10 +31,10 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
-  useOverlay(isVisible);
+  const isOpen = useOverlay(isVisible);
   return (
     <Portal>
-      <Dialog visible={isVisible} style={styles.dialog} onDismiss={onCancel}>
+      <Dialog visible={isOpen} style={styles.dialog} onDismiss={onCancel}>
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { SectionHeader } from './SectionHeader';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -27,6 +28,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const multilineStyle = useIsCompactHeight() ? styles.compactMultilineInput : styles.multilineInput;
   const hasError = error !== undefined;
   const trailingContent = hasError ? <Icon name="error-fill" color="error" /> : trailing;
   return (
@@ -36,7 +38,7 @@ export function TextField({
         <TextInput
           {...inputProps}
           aria-label={label}
-          style={inputProps.multiline && styles.multilineInput}
+          style={inputProps.multiline && multilineStyle}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -60,6 +62,7 @@ export function TextField({
 const styles = StyleSheet.create({
   header: { marginBottom: SPACING.small },
   multilineInput: { minHeight: 112, maxHeight: 160, textAlignVertical: 'top' },
+  compactMultilineInput: { maxHeight: 72 },
   trailing: { maxWidth: '50%', paddingRight: SPACING.small },
   error: { paddingHorizontal: SPACING.page, paddingTop: 6 },
 });

@@ -14,7 +14,7 @@ test('acceptance check 4: hiding F1–F12 and moving Esc to the end changes the 
   await phone.openApp({ path: '/function-row' });
 
   await clickButtons(phone.app, 'Hide F1–F12', 'Reorder Escape', 'Move to end', 'Close', 'Back');
-  await phone.app.getByRole('textbox', { name: 'Test field' }).click();
+  await phone.testField.click();
 
   expect((await keyboard.readFunctionRow()).join(' ')).toBe(
     'tab ctrl alt arrowLeft arrowDown arrowUp arrowRight shift meta home end pageUp pageDown insert delete escape',
@@ -22,17 +22,16 @@ test('acceptance check 4: hiding F1–F12 and moving Esc to the end changes the 
 });
 
 test('acceptance check 5: a new custom key inserts its exact text', async ({ phone, keyboard }) => {
-  const testField = phone.app.getByRole('textbox', { name: 'Test field' });
   await phone.openApp({ path: '/function-row' });
   await clickButtons(phone.app, 'Add custom key');
   await phone.app.getByRole('textbox', { name: 'Label' }).fill('sig');
   await phone.app.getByRole('textbox', { name: 'Text to insert' }).fill('Regards, Sam');
   await clickButtons(phone.app, 'Save', 'Back');
 
-  await testField.click();
+  await phone.testField.click();
   await keyboard.tapKey('custom:sig');
 
-  await expect(testField).toHaveValue('Regards, Sam');
+  await expect(phone.testField).toHaveValue('Regards, Sam');
 });
 
 test('acceptance check 6: testing the macro Ctrl+K, Ctrl+B logs two chords', async ({ phone }) => {
@@ -46,7 +45,7 @@ test('acceptance check 6: testing the macro Ctrl+K, Ctrl+B logs two chords', asy
 
   await clickButtons(phone.app, 'Test');
 
-  await expect(phone.app.getByTestId('keyLog').getByLabel(/./)).toHaveText(['Ctrl+K', 'Ctrl+B']);
+  await expect(phone.keyLog.getByLabel(/./)).toHaveText(['Ctrl+K', 'Ctrl+B']);
 });
 
 test('a dropped key takes its new position on the keyboard', async ({ page, phone, keyboard }) => {
@@ -57,7 +56,7 @@ test('a dropped key takes its new position on the keyboard', async ({ page, phon
   await page.mouse.up();
   await expect(handles.nth(2)).toHaveAccessibleName('Reorder Escape');
   await clickButtons(phone.app, 'Back');
-  await phone.app.getByRole('textbox', { name: 'Test field' }).click();
+  await phone.testField.click();
 
   expect((await keyboard.readFunctionRow()).slice(0, 4)).toEqual(['tab', 'ctrl', 'escape', 'alt']);
 });
@@ -76,7 +75,7 @@ test('the row follows the focused app after a preset profile is assigned to it',
   );
   await phone.app.getByRole('checkbox', { name: /Termux/ }).click();
   await clickButtons(phone.app, 'Done', 'Back', 'Back');
-  await phone.app.getByRole('textbox', { name: 'Test field' }).click();
+  await phone.testField.click();
 
   await phone.setDeviceState({ packageName: 'com.termux' });
   await expect.poll(readLeadingKeys).toEqual(['escape', 'ctrl', 'macro:prefix']);

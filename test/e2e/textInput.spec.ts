@@ -33,3 +33,11 @@ test('the focused field stays in view above the keyboard on a small screen', asy
 
   await expect(phone.app.getByLabel('Text to insert')).toBeInViewport({ ratio: 0.8 });
 });
+
+test('Enter in the label moves the focus to the text', async ({ phone, keyboard }) => {
+  await phone.app.getByLabel('Label', { exact: true }).click();
+
+  await keyboard.tapKey('enter');
+
+  await expect(phone.app.getByLabel('Text to insert')).toBeFocused();
+});

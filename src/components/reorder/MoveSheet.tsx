@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { HintText } from '../HintText';
 import type { IconName } from '../Icon';
-import { Text } from '../Text';
 import type { ReorderItem } from './ReorderContext';
 
 interface MoveSheetProps {
@@ -26,9 +26,7 @@ export function MoveSheet({ item, itemCount, onMove, onDismiss }: MoveSheetProps
   ];
   return (
     <BottomSheet isVisible title={`Move ${item.label}`} onDismiss={onDismiss}>
-      <Text aria-live="polite" color="textSecondary">
-        {`Position ${item.index + 1} of ${itemCount}`}
-      </Text>
+      <HintText aria-live="polite">{`Position ${item.index + 1} of ${itemCount}`}</HintText>
       <View style={styles.grid}>
         {moves.map(({ label, icon, toIndex }) => (
           <Button

@@ -9,20 +9,13 @@ import { DragHandle } from './DragHandle';
 import { useReorderContext, type ReorderItem } from './ReorderContext';
 
 interface ReorderableRowProps extends ReorderItem {
-  isHighlighted?: boolean;
   /** Hides the drag handle. */
   isReadOnly?: boolean;
   /** Laid out horizontally after the drag handle, with no trailing padding. */
   children: ReactNode;
 }
 
-export function ReorderableRow({
-  index,
-  label,
-  isHighlighted = false,
-  isReadOnly = false,
-  children,
-}: ReorderableRowProps): ReactElement {
+export function ReorderableRow({ index, label, isReadOnly = false, children }: ReorderableRowProps): ReactElement {
   const { colors } = useTheme();
   const { itemCount } = useReorderContext();
   const isDragged = useIsActive();
@@ -30,12 +23,7 @@ export function ReorderableRow({
     <CardSegment
       isFirst={index === 0 || isDragged}
       isLast={index === itemCount - 1 || isDragged}
-      style={[
-        styles.row,
-        isReadOnly && styles.readOnlyRow,
-        isHighlighted && { backgroundColor: colors.primaryContainer },
-        isDragged && styles.draggedRow,
-      ]}
+      style={[styles.row, isReadOnly && styles.readOnlyRow, isDragged && styles.draggedRow]}
     >
       {!isReadOnly && <DragHandle index={index} label={label} />}
       {children}

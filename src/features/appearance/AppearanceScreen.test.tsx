@@ -59,5 +59,12 @@ it('does not ask the core to change data from a newer version', async () => {
   await pressControl('radio', 'Left');
 
   expect(companion.setOneHandedSide).not.toHaveBeenCalled();
+});
+
+it('explains why data from a newer version cannot be changed', async () => {
+  await renderApp('/appearance', createFakeServices({ formatVersion: 2 }));
+
+  await pressControl('radio', 'Left');
+
   expect(screen.getByText(/Update the app to make changes/)).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { screen } from 'expo-router/testing-library';
-import { toast } from 'sonner-native';
 
 import { createConfiguration, createCustomKey } from '../../../test/configurationBuilders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -21,9 +20,6 @@ async function pickBackup(content: object = backupFixture) {
   await pressButton('Import backup');
   return services;
 }
-
-// Toasts are module state, which outlives a render.
-beforeEach(() => void toast.dismiss());
 
 describe('export', () => {
   it('omits clips, learned words and the entitlement', async () => {
@@ -61,10 +57,10 @@ describe('import', () => {
     expect(screen.getByText(/^Changes languages, theme, .*one-handed mode$/)).toBeOnTheScreen();
   });
 
-  it('changes nothing after "Cancel"', async () => {
+  it('changes nothing when the confirmation is closed', async () => {
     const { store } = await pickBackup();
 
-    await pressButton('Cancel');
+    await pressButton('Close');
 
     expect(store.readJson('configuration')).toEqual(CURRENT_CONFIGURATION);
   });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { RowGroup } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -16,23 +16,27 @@ export function BackupScreen(): ReactElement {
   const isExporting = state.status === 'exporting';
   const isImporting = state.status === 'importing';
   const footer = (
-    <>
-      <Button
-        label="Export backup"
-        icon="upload"
-        isLoading={isExporting}
-        isDisabled={isImporting}
-        onPress={() => void exportBackup()}
-      />
-      <Button
-        variant="tonal"
-        label="Import backup"
-        icon="download"
-        isLoading={isImporting}
-        isDisabled={isExporting}
-        onPress={() => void pickBackup()}
-      />
-    </>
+    <ButtonRow
+      buttons={[
+        {
+          label: 'Import',
+          accessibilityLabel: 'Import backup',
+          icon: 'download',
+          isLoading: isImporting,
+          isDisabled: isExporting,
+          onPress: () => void pickBackup(),
+        },
+        {
+          label: 'Export',
+          accessibilityLabel: 'Export backup',
+          variant: 'filled',
+          icon: 'upload',
+          isLoading: isExporting,
+          isDisabled: isImporting,
+          onPress: () => void exportBackup(),
+        },
+      ]}
+    />
   );
   return (
     <Screen title="Backup" footer={footer}>

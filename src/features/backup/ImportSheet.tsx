@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { HintText } from '../../components/HintText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -49,20 +50,10 @@ export function ImportSheet({ currentBackup, pendingImport, onConfirm, onCancel 
     <BottomSheet
       isVisible
       title="Import this backup?"
-      footer={
-        <ButtonRow
-          buttons={[
-            { label: 'Cancel', onPress: onCancel },
-            { label: 'Replace', variant: 'filled', onPress: onConfirm },
-          ]}
-        />
-      }
+      footer={<Button label="Replace" onPress={onConfirm} />}
       onDismiss={onCancel}
     >
-      <Text
-        color="textSecondary"
-        style={styles.description}
-      >{`${fileName} replaces everything below. This can’t be undone.`}</Text>
+      <HintText>{`${fileName} replaces everything below. This can’t be undone.`}</HintText>
       <SectionHeader title="What changes" detail="Now → After" />
       <RowGroup style={{ backgroundColor: colors.background }}>
         {BACKUP_SECTIONS.map(({ title, countItems }) => (
@@ -94,7 +85,6 @@ export function ImportSheet({ currentBackup, pendingImport, onConfirm, onCancel 
 }
 
 const styles = StyleSheet.create({
-  description: { paddingHorizontal: 4 },
   countChange: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   importedCount: { minWidth: 22, textAlign: 'right' },
 });

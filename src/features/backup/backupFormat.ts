@@ -9,6 +9,7 @@ import { getSlotId } from '../configuration/slots';
 import { validateValue, type ValidationResult } from '../configuration/validation';
 import { createKeyCatalog } from '../functionRow/rowEntries';
 import { PROFILE_LIMIT_MESSAGE } from '../profiles/profileRules';
+import { OneHandedSideSchema } from '../storedData/coreValues';
 import { USER_KEY_LIMIT_MESSAGE } from '../userKeys/userKeyRules';
 import { findInconsistency } from './findInconsistency';
 
@@ -44,7 +45,7 @@ const HeaderSchema = v.pipe(
 
 const ContentSchema = v.object({
   ...ConfigurationSchema.entries,
-  settings: v.object({ ...SettingsSchema.entries, oneHanded: v.picklist(['off', 'left', 'right']) }),
+  settings: v.object({ ...SettingsSchema.entries, oneHanded: OneHandedSideSchema }),
 });
 
 function createFailure(problem: string): ValidationResult<Backup> {

@@ -7,7 +7,7 @@ import storageFixture from '../../../test/fixtures/storage-format-1.json';
 import { createConfigurationStore } from './configurationStore';
 
 const CHANGED_CONFIGURATION = createConfiguration({ customKeys: [createCustomKey()] });
-const DAMAGED_VALUE = { settings: { haptic: 'strong' } };
+const UNREADABLE_VALUE = { settings: { haptic: 'strong' } };
 
 function openStore(storage: FakeKeyValueStore, deviceLanguageTag = 'en-US') {
   const store = createConfigurationStore(storage, deviceLanguageTag);
@@ -52,23 +52,23 @@ it('keeps the previous configuration when the write fails', () => {
   expect(store.getConfiguration().customKeys).toEqual([]);
 });
 
-it('keeps the original of a damaged value after overwriting it', () => {
-  const storage = new FakeKeyValueStore({ configuration: DAMAGED_VALUE });
+it('keeps the original of an unreadable value after overwriting it', () => {
+  const storage = new FakeKeyValueStore({ configuration: UNREADABLE_VALUE });
 
   openStore(storage).saveConfiguration();
 
-  expect(storage.readJson('unreadable.configuration')).toEqual(DAMAGED_VALUE);
+  expect(storage.readJson('unreadable.configuration')).toEqual(UNREADABLE_VALUE);
 });
 
-it('copies a damaged value at the first save when the copy at start-up failed', () => {
-  const storage = new FakeKeyValueStore({ configuration: DAMAGED_VALUE });
+it('copies an unreadable value at the first save when the copy at start-up failed', () => {
+  const storage = new FakeKeyValueStore({ configuration: UNREADABLE_VALUE });
   storage.isWriteFailing = true;
   const store = openStore(storage);
   storage.isWriteFailing = false;
 
   store.saveConfiguration();
 
-  expect(storage.readJson('unreadable.configuration')).toEqual(DAMAGED_VALUE);
+  expect(storage.readJson('unreadable.configuration')).toEqual(UNREADABLE_VALUE);
 });
 
 it('refuses a configuration that is too large to back up', () => {

@@ -8,3 +8,8 @@ export interface Language {
 }
 
 export const LANGUAGES: readonly Language[] = languagesAsset;
+
+/** In the order of `languageIds`. */
+export function getLanguages(languageIds: readonly string[]): Language[] {
+  return languageIds.flatMap((languageId) => LANGUAGES.filter((language) => language.id === languageId));
+}

@@ -86,13 +86,15 @@ const MacroStepSchema = v.variant('type', [
   v.object({ type: v.literal('text'), text: OutputTextSchema }),
 ]);
 
+export const STEP_LIMIT_MESSAGE: string = `A macro can have up to ${LIMITS.maxMacroStepCount} steps.`;
+
 export const MacroSchema = v.object({
   id: IdSchema,
   label: LabelSchema,
   steps: v.pipe(
     v.array(MacroStepSchema),
     v.nonEmpty('A macro needs at least one step.'),
-    v.maxLength(LIMITS.maxMacroStepCount, `A macro can have up to ${LIMITS.maxMacroStepCount} steps.`),
+    v.maxLength(LIMITS.maxMacroStepCount, STEP_LIMIT_MESSAGE),
   ),
   createdAt: TimestampSchema,
 });

@@ -34,7 +34,12 @@ function CustomKeyEditor({ keyId }: { keyId: string }): ReactElement {
   return (
     <UserKeyEditor editedKey={editedKey} form={form}>
       <CustomKeyPreview label={label} output={output} />
-      <LabelField editedKey={editedKey} />
+      <LabelField
+        editedKey={editedKey}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('output')}
+      />
       <OutputTextField control={form.control} name="output" readOnly={editedKey.isLocked} />
     </UserKeyEditor>
   );

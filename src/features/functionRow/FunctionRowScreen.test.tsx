@@ -97,12 +97,18 @@ it('does not count a locked macro as shown', async () => {
   expect(screen.getByText('28 of 29 shown')).toBeVisible();
 });
 
-it('reports a failed save and leaves the switch on', async () => {
-  const { store } = await renderRowEditor();
-  store.isWriteFailing = true;
+describe('a failed save', () => {
+  beforeEach(async () => {
+    const { store } = await renderRowEditor();
+    store.isWriteFailing = true;
+    await pressControl('switch', 'Show Tab');
+  });
 
-  await pressControl('switch', 'Show Tab');
+  it('is reported', () => {
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Show Tab' })).toBeChecked();
+  it('leaves the switch on', () => {
+    expect(screen.getByRole('switch', { name: 'Show Tab' })).toBeChecked();
+  });
 });

@@ -8,12 +8,14 @@ import { Screen } from '../../components/Screen';
 /** The target of a link to a custom key, macro or profile that does not exist. */
 export function MissingItemScreen({ title }: { title: string }): ReactElement {
   return (
-    <Screen title={title}>
+    <Screen
+      title={title}
+      footer={<Button label="Go to the function row" onPress={() => router.dismissTo('/function-row')} />}
+    >
       <EmptyState
         icon="search_off"
         title={`${title} not found`}
         description="It may have been deleted or replaced by a backup."
-        action={<Button label="Go to the function row" onPress={() => router.dismissTo('/function-row')} />}
       />
     </Screen>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
+import { HintText } from '../../components/HintText';
 import { SegmentedChoice, type ChoiceOption } from '../../components/SegmentedChoice';
-import { Text } from '../../components/Text';
 import { RADIUS } from '../../theme/tokens';
 import { LIMITS } from '../configuration/limits';
 import type { RowKey } from './rowEntries';
@@ -32,9 +32,7 @@ export function PinSheet({
 }: PinSheetProps): ReactElement {
   return (
     <BottomSheet isVisible title="Pin keys" onDismiss={onDismiss}>
-      <Text color="textSecondary" style={styles.description}>
-        Keep the first keys of the row in view while the rest scrolls.
-      </Text>
+      <HintText>Keep the first keys of the row in view while the rest scrolls.</HintText>
       <View style={styles.preview}>
         <RowStrip shownKeys={shownKeys} pinnedKeyCount={pinnedKeyCount} />
       </View>
@@ -49,6 +47,5 @@ export function PinSheet({
 }
 
 const styles = StyleSheet.create({
-  description: { paddingHorizontal: 4 },
   preview: { borderRadius: RADIUS.field, overflow: 'hidden' },
 });

@@ -1,7 +1,8 @@
 import { formatCount } from '../../components/formatCount';
+import { formatNames } from '../../components/formatNames';
 import { KEY_SIZE_LABELS, THEME_LABELS } from '../appearance/labels';
+import { getLanguages } from '../configuration/languages';
 import type { Configuration, Settings } from '../configuration/schemas';
-import { getLanguages } from '../languages/getLanguages';
 import type { Clip } from '../storedData/coreValues';
 
 function formatSwitch(label: string, isOn: boolean): string {
@@ -19,9 +20,7 @@ export function summarizeFunctionRow({ customKeys, macros, profiles }: Configura
 }
 
 export function summarizeLanguages({ enabledLanguages }: Settings): string {
-  const names = getLanguages(enabledLanguages).map((language) => language.englishName);
-  if (names.length <= 3) return names.join(', ');
-  return `${names.slice(0, 2).join(', ')} and ${names.length - 2} more`;
+  return formatNames(getLanguages(enabledLanguages).map((language) => language.englishName));
 }
 
 export function summarizeTyping({ suggestions, autocorrect }: Settings): string {

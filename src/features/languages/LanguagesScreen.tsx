@@ -4,18 +4,17 @@ import { reorderItems } from 'react-native-reorderable-list';
 import { toast } from 'sonner-native';
 
 import { RowGroup } from '../../components/Card';
+import { HintText } from '../../components/HintText';
 import { ReorderableList } from '../../components/reorder/ReorderableList';
 import { ReorderableRow } from '../../components/reorder/ReorderableRow';
 import { CheckboxRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
 import { useSettings, useUpdateSettings } from '../configuration/ConfigurationProvider';
-import { LANGUAGES, type Language } from '../configuration/languages';
+import { getLanguages, LANGUAGES, type Language } from '../configuration/languages';
 import { SettingsSchema } from '../configuration/schemas';
 import { validateValue } from '../configuration/validation';
-import { getLanguages } from './getLanguages';
 
 export function LanguagesScreen(): ReactElement {
   const enabledIds = useSettings().enabledLanguages;
@@ -59,11 +58,11 @@ export function LanguagesScreen(): ReactElement {
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            <Text color="textSecondary" style={styles.hint}>
+            <HintText>
               {enabledIds.length > 1
                 ? 'Drag to set the order of the language key.'
                 : 'Add a language, then switch with the language key.'}
-            </Text>
+            </HintText>
             {availableLanguages.length > 0 && (
               <>
                 <SectionHeader title="Available" />
@@ -84,5 +83,4 @@ const styles = StyleSheet.create({
   row: { minHeight: 60, paddingVertical: SPACING.small },
   enabledRow: { paddingLeft: SPACING.small },
   footer: { gap: SPACING.gap, paddingTop: SPACING.small },
-  hint: { paddingHorizontal: 4 },
 });

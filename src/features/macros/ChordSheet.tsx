@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ChordKeycaps } from '../../components/ChordKeycaps';
-import { Text } from '../../components/Text';
+import { HintText } from '../../components/HintText';
+import { PageBody } from '../../components/PageBody';
+import { useIsCompactHeight } from '../../components/useIsCompactHeight';
 import { SPACING } from '../../theme/tokens';
 import type { MacroStep } from '../configuration/schemas';
 import { getChordLabels, MODIFIER_LABELS, MODIFIERS, type Chord, type Modifier } from '../keys/chords';
@@ -19,6 +21,7 @@ interface ChordSheetProps {
 }
 
 export function ChordSheet({ initialChord, onSubmit, onDismiss }: ChordSheetProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   const [modifiers, setModifiers] = useState(initialChord?.modifiers ?? []);
   const [keyCode, setKeyCode] = useState(initialChord?.keyCode);
   const chord = keyCode === undefined ? undefined : { modifiers, keyCode };
@@ -31,9 +34,10 @@ export function ChordSheet({ initialChord, onSubmit, onDismiss }: ChordSheetProp
     );
   }
 
+  const summary = chord ? <ChordKeycaps labels={getChordLabels(chord)} /> : <HintText>Choose a key.</HintText>;
   const footer = (
     <View style={styles.footer}>
-      {chord ? <ChordKeycaps labels={getChordLabels(chord)} /> : <Text color="textSecondary">Choose a key.</Text>}
+      {!isCompact && summary}
       <Button
         label={initialChord === undefined ? 'Add step' : 'Update step'}
         isDisabled={chord === undefined}
@@ -45,7 +49,7 @@ export function ChordSheet({ initialChord, onSubmit, onDismiss }: ChordSheetProp
 
   return (
     <BottomSheet isVisible title="Key combo" isScrollable={false} footer={footer} onDismiss={onDismiss}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <PageBody>
         <PcKeyPicker selectedKeyCode={keyCode} onSelect={setKeyCode}>
           <View style={styles.modifiers}>
             {MODIFIERS.map((modifier) => (
@@ -59,13 +63,12 @@ export function ChordSheet({ initialChord, onSubmit, onDismiss }: ChordSheetProp
             ))}
           </View>
         </PcKeyPicker>
-      </ScrollView>
+      </PageBody>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
   modifiers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
   submitButton: { minWidth: 120, marginLeft: 'auto' },

@@ -1,13 +1,14 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { ButtonRow } from '../../components/ButtonRow';
+import { HintText } from '../../components/HintText';
 import { ReorderableList } from '../../components/reorder/ReorderableList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../theme/tokens';
 import { LIMITS } from '../configuration/limits';
-import type { Macro, MacroStep } from '../configuration/schemas';
+import { STEP_LIMIT_MESSAGE, type Macro, type MacroStep } from '../configuration/schemas';
 import { LabelField } from '../userKeys/LabelField';
 import type { EditedKey } from '../userKeys/useEditedKey';
 import { ChordSheet } from './ChordSheet';
@@ -30,6 +31,7 @@ export function MacroFields({ editedKey }: { editedKey: EditedKey<Macro> }): Rea
   const [selection, setSelection] = useState<StepSelection | null>(null);
   const [playingIndex, setPlayingIndex] = useState<number | null>(null);
   const [isTestFieldFocused, setIsTestFieldFocused] = useState(false);
+  const [listHeight, setListHeight] = useState(0);
   const listRef = useRef<FlatList<MacroStep & { id: string }>>(null);
   const isFull = steps.length >= LIMITS.maxMacroStepCount;
   const selectedStep = selection === null ? undefined : steps[selection.index];
@@ -40,10 +42,10 @@ export function MacroFields({ editedKey }: { editedKey: EditedKey<Macro> }): Rea
     setSelection(null);
   }
 
-  // When the keyboard shrinks the list, Android keeps the focused field in view but not the key log below it.
-  function revealKeyLog(): void {
+  // Android keeps the focused field in view above the keyboard, but not the key log below it.
+  useEffect(() => {
     if (isTestFieldFocused) listRef.current?.scrollToEnd();
-  }
+  }, [isTestFieldFocused, listHeight]);
 
   const footer = (
     <View style={styles.footer}>
@@ -65,6 +67,7 @@ export function MacroFields({ editedKey }: { editedKey: EditedKey<Macro> }): Rea
           },
         ]}
       />
+      {isFull && <HintText>{STEP_LIMIT_MESSAGE}</HintText>}
       <SectionHeader title="Try it" />
       <MacroTester steps={steps} onPlayingIndexChange={setPlayingIndex} onFocusChange={setIsTestFieldFocused} />
     </View>
@@ -95,7 +98,7 @@ export function MacroFields({ editedKey }: { editedKey: EditedKey<Macro> }): Rea
             onRemove={() => remove(index)}
           />
         )}
-        onLayout={revealKeyLog}
+        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         onMove={move}
       />
       {selection?.type === 'chord' && (

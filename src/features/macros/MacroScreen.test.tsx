@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createConfiguration, createMacro, CTRL_B, CTRL_K } from '../../../test/configurationBuilders';
@@ -50,6 +51,26 @@ describe('steps', () => {
     await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('hides an open sheet while a deep link covers the editor', async () => {
+    await renderMacroEditor();
+    await pressButton('Add text');
+
+    await performAction(() => router.navigate('/languages'));
+
+    expect(screen.queryByLabelText('Text to insert')).toBeNull();
+  });
+
+  it('keeps the text of an unfinished step across a deep link', async () => {
+    await renderMacroEditor();
+    await pressButton('Add text');
+    await fillField('Text to insert', ':wq');
+
+    await performAction(() => router.navigate('/languages'));
+    await pressButton('Back');
+
+    expect(screen.getByDisplayValue(':wq')).toBeOnTheScreen();
   });
 
   it('replaces an edited chord', async () => {

@@ -12,6 +12,7 @@ import type { MacroStep } from '../configuration/schemas';
 import { getChordLabels } from '../keys/chords';
 import { summarizeText } from '../userKeys/summarizeText';
 import { formatStep } from './formatStep';
+import { StepHighlight } from './StepHighlight';
 
 interface StepItemProps {
   step: MacroStep;
@@ -44,7 +45,8 @@ export function StepItem({ step, index, isPlaying, isReadOnly, onEdit, onRemove 
     </>
   );
   return (
-    <ReorderableRow index={index} label={name} isHighlighted={isPlaying} isReadOnly={isReadOnly}>
+    <ReorderableRow index={index} label={name} isReadOnly={isReadOnly}>
+      <StepHighlight isPlaying={isPlaying} />
       {isReadOnly ? (
         <View style={[styles.fill, styles.summary]}>{summary}</View>
       ) : (
@@ -76,6 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.small,
     paddingRight: SPACING.small,
   },
-  number: { minWidth: 18 },
+  number: { minWidth: 22 },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
 });

@@ -1,12 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { OutputTextSchema, type MacroStep } from '../configuration/schemas';
-import { DiscardDialog } from '../userKeys/DiscardDialog';
 import { OutputTextField } from '../userKeys/OutputTextField';
 
 const TextStepFormSchema = v.object({ text: OutputTextSchema });
@@ -24,25 +22,16 @@ export function TextStepSheet({ initialText, onSubmit, onDismiss }: TextStepShee
     handleSubmit,
     formState: { isDirty },
   } = useForm({ defaultValues: { text: initialText ?? '' }, resolver: valibotResolver(TextStepFormSchema) });
-  const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
   const submitForm = handleSubmit(({ text }) => onSubmit({ type: 'text', text }));
   return (
-    <>
-      <BottomSheet
-        isVisible
-        title="Text step"
-        footer={
-          <Button label={initialText === undefined ? 'Add step' : 'Update step'} onPress={() => void submitForm()} />
-        }
-        onDismiss={isDirty ? () => setIsDiscardDialogVisible(true) : onDismiss}
-      >
-        <OutputTextField control={control} name="text" autoFocus />
-      </BottomSheet>
-      <DiscardDialog
-        isVisible={isDiscardDialogVisible}
-        onConfirm={onDismiss}
-        onCancel={() => setIsDiscardDialogVisible(false)}
-      />
-    </>
+    <FormSheet
+      title="Text step"
+      submitLabel={initialText === undefined ? 'Add step' : 'Update step'}
+      hasUnsavedChanges={isDirty}
+      onSubmit={() => void submitForm()}
+      onDismiss={onDismiss}
+    >
+      <OutputTextField control={control} name="text" autoFocus />
+    </FormSheet>
   );
 }

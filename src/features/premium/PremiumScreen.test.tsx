@@ -88,16 +88,26 @@ it('trusts a stored entitlement while the store is unavailable', async () => {
 
 it('reports that there is nothing to restore', async () => {
   await renderPremium();
-  expect(screen.queryByText('Nothing to restore')).toBeNull();
 
   await pressButton('Restore purchase');
 
   expect(screen.getByText('Nothing to restore')).toBeVisible();
 });
 
+it('does not report an empty result of its own query', async () => {
+  await renderPremium();
+
+  expect(screen.queryByText('Nothing to restore')).toBeNull();
+});
+
+it('reports an unavailable store when the price cannot be loaded', async () => {
+  await renderPremium({ getPremiumProduct: null });
+
+  expect(screen.getByText('Store unavailable, try later')).toBeVisible();
+});
+
 it('loads the price again after the store was unavailable', async () => {
   const { companion } = await renderPremium({ getPremiumProduct: null });
-  expect(screen.getByText('Store unavailable, try later')).toBeVisible();
   companion.getPremiumProduct.mockResolvedValue({ formattedPrice: '$4.99' });
 
   await pressButton('Try again');

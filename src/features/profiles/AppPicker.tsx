@@ -58,7 +58,8 @@ export function AppPicker({ profile, installedApps }: AppPickerProps): ReactElem
         icon="error"
         tone="error"
         title="Couldn’t list your apps"
-        action={<Button variant="tonal" label="Try again" onPress={reloadApps} />}
+        description="The apps you already added keep this row."
+        action={<Button variant="tonal" icon="refresh" label="Try again" onPress={reloadApps} />}
       />
     );
   }

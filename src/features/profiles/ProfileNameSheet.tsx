@@ -2,8 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { LIMITS } from '../configuration/limits';
 import type { Profile } from '../configuration/schemas';
@@ -23,27 +22,23 @@ interface ProfileNameSheetProps {
 }
 
 export function ProfileNameSheet({
-  title,
-  submitLabel,
   initialName,
   otherProfiles,
-  isSubmitDisabled,
   children,
   onSubmit,
-  onDismiss,
+  ...sheetProps
 }: ProfileNameSheetProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     defaultValues: { name: initialName },
     resolver: valibotResolver(createProfileNameFormSchema(otherProfiles)),
   });
   const submitForm = handleSubmit(({ name }) => onSubmit(name));
   return (
-    <BottomSheet
-      isVisible
-      title={title}
-      footer={<Button label={submitLabel} isDisabled={isSubmitDisabled} onPress={() => void submitForm()} />}
-      onDismiss={onDismiss}
-    >
+    <FormSheet {...sheetProps} hasUnsavedChanges={isDirty} onSubmit={() => void submitForm()}>
       {children}
       <FormTextField
         control={control}
@@ -52,6 +47,6 @@ export function ProfileNameSheet({
         autoFocus={children === undefined}
         maxCharacterCount={LIMITS.maxProfileNameLength}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -3,19 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RowGroup } from '../../components/Card';
+import { formatNames } from '../../components/formatNames';
 import { NavigationRow } from '../../components/Row';
 import { SPACING } from '../../theme/tokens';
 import type { Profile } from '../configuration/schemas';
 import { findAppLabel } from './installedApps';
 import { useInstalledApps } from './useInstalledApps';
-
-const MAX_NAMED_APP_COUNT: number = 2;
-
-function describeUsage(appLabels: readonly string[]): string {
-  if (appLabels.length === 0) return 'No app uses this row yet';
-  const unnamedCount = appLabels.length - MAX_NAMED_APP_COUNT;
-  return `Used in ${appLabels.slice(0, MAX_NAMED_APP_COUNT).join(', ')}${unnamedCount > 0 ? ` and ${unnamedCount} more` : ''}`;
-}
 
 /** Links from the row editor to the profile's own screen. */
 export function ProfileSummary({ profile }: { profile: Profile }): ReactElement {
@@ -26,7 +19,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
       <NavigationRow
         icon={appLabels.length === 0 ? 'add' : 'settings'}
         title={appLabels.length === 0 ? 'Choose apps' : 'Apps and settings'}
-        description={describeUsage(appLabels)}
+        description={appLabels.length === 0 ? 'No app uses this row yet' : `Used in ${formatNames(appLabels)}`}
         onPress={() => router.navigate({ pathname: '/profile/[id]', params: { id: profile.id } })}
       />
     </RowGroup>

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionChip } from '../../components/ActionChip';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { ActionChip } from '../../components/ActionChip';
 import { formatCount } from '../../components/formatCount';
+import { HintText } from '../../components/HintText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
 import { useConfiguration } from '../configuration/ConfigurationProvider';
 import type { Profile } from '../configuration/schemas';
@@ -72,11 +72,11 @@ export function ProfileSwitcher({ selectedProfile }: { selectedProfile: Profile 
         }
         onDismiss={() => setIsSheetVisible(false)}
       >
-        <Text color="textSecondary" style={styles.description}>
+        <HintText>
           {canAddProfile(profiles)
             ? 'A profile gives the apps you choose their own function row.'
             : `${PROFILE_LIMIT_MESSAGE} Delete one to add another.`}
-        </Text>
+        </HintText>
         <View role="radiogroup" aria-label="Profiles" style={styles.options}>
           {renderOption(undefined)}
           {profiles.map(renderOption)}
@@ -87,6 +87,5 @@ export function ProfileSwitcher({ selectedProfile }: { selectedProfile: Profile 
 }
 
 const styles = StyleSheet.create({
-  description: { paddingHorizontal: 4 },
   options: { marginHorizontal: -SPACING.page, marginBottom: -SPACING.page },
 });

@@ -126,6 +126,16 @@ describe('profile screen', () => {
     expect(screen.getByText('You already have a profile with this name.')).toBeOnTheScreen();
   });
 
+  it('asks before discarding a typed name', async () => {
+    await renderWithProfile('/profile/Work');
+    await pressButton('Rename Work');
+    await fillField('Profile name', 'Servers');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('saves the terminal switch', async () => {
     const { readConfiguration } = await renderWithProfile('/profile/Work');
 

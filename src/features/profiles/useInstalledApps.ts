@@ -17,7 +17,7 @@ export function useInstalledApps(): InstalledApps {
   const { system } = useServices();
   const [state, setState] = useState<LoadState>({ status: 'loading', apps: [] });
 
-  const reloadApps = useCallback(() => {
+  const loadApps = useCallback(() => {
     const collator = new Intl.Collator();
     system.listInstalledApps().then(
       (apps) =>
@@ -29,6 +29,12 @@ export function useInstalledApps(): InstalledApps {
     );
   }, [system]);
 
-  useEffect(reloadApps, [reloadApps]);
+  useEffect(loadApps, [loadApps]);
+
+  function reloadApps(): void {
+    setState({ status: 'loading', apps: [] });
+    loadApps();
+  }
+
   return { ...state, reloadApps };
 }

@@ -42,7 +42,7 @@ it('keeps the unreadable text when the notice is dismissed', async () => {
   expect(store.readText('unreadable.clipboard')).toBe('[1]');
 });
 
-it('reports new damage after a dismissal', async () => {
+it('reports a new unreadable value after a dismissal', async () => {
   const { store } = await renderWithUnreadableClipboard();
   await pressButton('Dismiss');
 

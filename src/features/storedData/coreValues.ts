@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { OneHandedSide } from '../../services/CompanionApi';
 import { LenientReader } from '../configuration/LenientReader';
 
 // These schemas declare only the fields that the app displays.
@@ -10,7 +11,7 @@ const ClipSchema = v.object({
   copiedAt: v.pipe(v.string(), v.toDate()),
 });
 const UserWordSchema = v.object({ word: v.string() });
-const OneHandedSideSchema = v.picklist(['off', 'left', 'right']);
+export const OneHandedSideSchema = v.picklist(['off', 'left', 'right']);
 
 export type Clip = v.InferOutput<typeof ClipSchema>;
 export type UserWord = v.InferOutput<typeof UserWordSchema>;
@@ -20,7 +21,7 @@ export interface CoreValues {
   clipboard: Clip[];
   userWords: UserWord[];
   entitlement: { premium: boolean };
-  keyboardState: { oneHanded: v.InferOutput<typeof OneHandedSideSchema> };
+  keyboardState: { oneHanded: OneHandedSide };
 }
 
 const READERS: { [Key in keyof CoreValues]: (root: LenientReader) => CoreValues[Key] } = {

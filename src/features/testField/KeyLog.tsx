@@ -7,6 +7,7 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import type { KeyLogEntry } from '../../services/NativeViews';
 import { SPACING } from '../../theme/tokens';
 import { getChordLabels, getKeyEventChord } from '../keys/chords';
+import { summarizeText } from '../userKeys/summarizeText';
 
 interface KeyLogProps {
   /** Oldest first. */
@@ -41,7 +42,7 @@ export function KeyLog({ entries, emptyMessage }: KeyLogProps): ReactElement {
               <ChordKeycaps key={index} labels={getChordLabels(getKeyEventChord(entry.keyCode, entry.metaState))} />
             ) : (
               <Text key={index} variant="keycap" color="textSecondary" numberOfLines={1} style={styles.textEntry}>
-                {entry.text}
+                {summarizeText(entry.text)}
               </Text>
             ),
           )}

@@ -117,7 +117,8 @@ export function TestField({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.gap },
-  controls: { gap: SPACING.small },
+  // A stacked action is above the field, so that the field and the key log fit above the keyboard together.
+  controls: { flexDirection: 'column-reverse', gap: SPACING.small },
   horizontalControls: { flexDirection: 'row' },
   fill: { flex: 1 },
   field: { flex: 1, marginLeft: 14 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormTextField';
@@ -9,8 +10,12 @@ import type { EditedKey } from './useEditedKey';
 import { USER_KEY_KINDS } from './userKeyKinds';
 import type { UserKey } from './userKeyRules';
 
+interface LabelFieldProps extends Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+  editedKey: EditedKey<UserKey>;
+}
+
 /** The first field of a `UserKeyEditor`. It previews a macro's keycap; a custom key has `CustomKeyPreview`. */
-export function LabelField({ editedKey }: { editedKey: EditedKey<UserKey> }): ReactElement {
+export function LabelField({ editedKey, ...inputProps }: LabelFieldProps): ReactElement {
   const { control } = useFormContext<Pick<UserKey, 'label'>>();
   const label = useWatch({ control, name: 'label' }).trim();
   const { title, premiumRule } = USER_KEY_KINDS[editedKey.kind];
@@ -20,6 +25,7 @@ export function LabelField({ editedKey }: { editedKey: EditedKey<UserKey> }): Re
         <Banner icon="lock-fill" title={`This ${title.toLowerCase()} is locked`} description={premiumRule} />
       )}
       <FormTextField
+        {...inputProps}
         control={control}
         name="label"
         label="Label"

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
 
 /** Asks before the screen is removed by the app bar, Android's back gesture or any other navigation. */
 export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Button } from '../../components/Button';
@@ -8,6 +9,8 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigateBack';
 import { Screen } from '../../components/Screen';
+import { useIsCompactHeight } from '../../components/useIsCompactHeight';
+import { SPACING } from '../../theme/tokens';
 import { useUpdateConfiguration } from '../configuration/ConfigurationProvider';
 import type { ConfigurationUpdate } from '../configuration/configurationStore';
 import { MissingItemScreen } from '../functionRow/MissingItemScreen';
@@ -37,6 +40,7 @@ export function UserKeyEditor<Values extends FieldValues>({
   const { profileId } = useUserKeyRouteParams();
   const { isDirty } = useFormState({ control: form.control });
   const updateConfiguration = useUpdateConfiguration();
+  const isCompact = useIsCompactHeight();
   const [isFinished, setIsFinished] = useState(false);
 
   // Navigating in an effect lets UnsavedChangesGuard deactivate first.
@@ -69,7 +73,7 @@ export function UserKeyEditor<Values extends FieldValues>({
   if (status === 'notFound') return <MissingItemScreen title={kindTitle} />;
   if (status === 'limitReached') {
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={<Button label="Go back" onPress={navigateBack} />}>
         <EmptyState
           icon="info"
           title="No room for another key"
@@ -85,23 +89,42 @@ export function UserKeyEditor<Values extends FieldValues>({
       </Screen>
     );
   }
+
+  // At a compact height, a footer would leave no room for the focused field.
+  const isSaveInAppBar = isCompact && !isLocked;
+  const saveButton = (
+    <Button
+      label="Save"
+      style={isSaveInAppBar && styles.appBarButton}
+      onPress={() => void form.handleSubmit(saveKey)()}
+    />
+  );
+  const actions = (
+    <View style={styles.actions}>
+      {status === 'stored' && (
+        <DeleteButton
+          itemName={key.label}
+          message="It’s removed from every row. This can’t be undone."
+          onDelete={deleteKey}
+        />
+      )}
+      {isSaveInAppBar && saveButton}
+    </View>
+  );
   return (
     <Screen
       title={isLocked ? kindTitle : title}
       isScrollable={isScrollable}
-      action={
-        status === 'stored' && (
-          <DeleteButton
-            itemName={key.label}
-            message="It’s removed from every row. This can’t be undone."
-            onDelete={deleteKey}
-          />
-        )
-      }
-      footer={isLocked ? unlockButton : <Button label="Save" onPress={() => void form.handleSubmit(saveKey)()} />}
+      action={actions}
+      footer={!isSaveInAppBar && (isLocked ? unlockButton : saveButton)}
     >
       <FormProvider {...form}>{children}</FormProvider>
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isFinished} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  appBarButton: { minWidth: 60, marginRight: SPACING.gap },
+});

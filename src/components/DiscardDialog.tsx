@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from './ConfirmDialog';
 
 type DiscardDialogProps = Pick<ComponentProps<typeof ConfirmDialog>, 'isVisible' | 'onConfirm' | 'onCancel'>;
 
