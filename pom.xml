@@ -18,7 +18,7 @@
     <!-- The core uses only the Java 8 APIs that Android API 26 has. -->
     <jdk.release>1.8</jdk.release>
     <kotlin.compiler.daemon>false</kotlin.compiler.daemon>
-    <ktlint.arguments>-XX:TieredStopAtLevel=1 -jar target/linters/ktlint-cli-all.jar --relative modules/**/src/**/*.kt dev/**/src/**/*.kt</ktlint.arguments>
+    <ktlint.arguments>-XX:TieredStopAtLevel=1 -jar target/linters/ktlint-cli-all.jar --relative modules dev</ktlint.arguments>
   </properties>
 
   <dependencies>
