@@ -14,6 +14,15 @@ test.describe('the keyboard area', () => {
     await expect(keyboard.area.getByRole('alert')).toContainText('The build failed.');
   });
 
+  test('follows a change of the browser’s color scheme', async ({ page, phone, keyboard }) => {
+    await phone.openApp();
+    await phone.testField.click();
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+
+    await expect(keyboard.area.locator('> div')).toHaveCSS('background-color', 'rgb(23, 27, 35)');
+  });
+
   test('reports a closed connection', async ({ page, phone, keyboard }) => {
     let closeSocket = () => Promise.resolve();
     await page.routeWebSocket(
