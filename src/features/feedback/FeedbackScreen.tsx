@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card, RowGroup } from '../../components/Card';
+import { HintText } from '../../components/HintText';
 import { SwitchRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Slider } from '../../components/Slider';
@@ -73,6 +74,7 @@ export function FeedbackScreen(): ReactElement {
           onValueChange={(longPressMs) => updateSettings({ longPressMs })}
         />
       </Card>
+      {hasVibrator && <HintText>No vibration? Turn on Touch feedback in your phone’s settings.</HintText>}
     </Screen>
   );
 }
