@@ -15,7 +15,7 @@ export function listBundleSourcePaths(): string[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'keyboard-bundle-'));
   try {
     const exportOptions = ['--platform', 'android', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
-    runPackageCommand(['expo', 'export', '--no-minify', ...exportOptions]);
+    runPackageCommand(['expo', 'export', ...exportOptions]);
     return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
       .filter((relativePath) => relativePath.endsWith('.map'))
       .map((relativePath) => readFileSync(path.join(outputDirectory, relativePath), 'utf8'))

@@ -1,11 +1,11 @@
 // Checks the inputs of a release build that need no Android SDK: the generated project and the JavaScript bundle.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import moduleConfig from '../modules/keyboard/expo-module.config.json';
+import { listBundleSourcePaths, runPackageCommand } from './androidBundle';
 
 const PREBUILD_INPUT_PATHS: string[] = ['app.json', 'package.json', 'assets', 'plugins'];
 
@@ -22,13 +22,6 @@ const EXPECTED_TEXTS_BY_PATH: Record<string, string[]> = {
   'app/build.gradle': ['noCompress', 'KEYBOARD_UPLOAD_STORE_FILE'],
   'gradle.properties': ['android.minSdkVersion=26'],
 };
-
-function runPackageCommand(commandArguments: string[]): string {
-  return execFileSync('npx', ['--no', '--', ...commandArguments], {
-    encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
-  });
-}
 
 /** Prebuilds a copy of the project, because prebuild would replace a developer's android directory. */
 function checkGeneratedProject(projectDirectory: string): void {
@@ -52,14 +45,8 @@ function checkAutolinking(): void {
   console.log('Autolinking finds the keyboard module.');
 }
 
-function checkBundle(outputDirectory: string): void {
-  const exportOptions = ['--platform', 'android', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
-  runPackageCommand(['expo', 'export', ...exportOptions]);
-  // A source path starts with a slash and is relative to the project root.
-  const sourcePaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
-    .filter((relativePath) => relativePath.endsWith('.map'))
-    .map((relativePath) => readFileSync(path.join(outputDirectory, relativePath), 'utf8'))
-    .flatMap((sourceMap) => (JSON.parse(sourceMap) as { sources: string[] }).sources);
+function checkBundle(): void {
+  const sourcePaths = listBundleSourcePaths();
   assert.ok(sourcePaths.includes('/modules/keyboard/index.ts'), 'The bundle must contain /modules/keyboard/index.ts');
   const unexpectedPaths = sourcePaths.filter((sourcePath) => /^\/(dev|test)\/|\.test\.tsx?$/.test(sourcePath));
   assert.deepEqual(unexpectedPaths, [], `The bundle must not contain ${unexpectedPaths.join(', ')}`);
@@ -70,7 +57,7 @@ const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'keyboard-release-'))
 try {
   checkGeneratedProject(path.join(temporaryDirectory, 'project'));
   checkAutolinking();
-  checkBundle(path.join(temporaryDirectory, 'bundle'));
+  checkBundle();
 } finally {
   rmSync(temporaryDirectory, { recursive: true });
 }
