@@ -13,6 +13,8 @@ const SOURCE_DIRECTORIES = [
   `${CORE_DIRECTORY}/src/testFixtures`,
   `${HOST_DIRECTORY}/src/main`,
 ];
+// Classes load faster from an archive than from a directory.
+const JAR_PATHS = [`${CORE_DIRECTORY}/target/keyboard-core.jar`, `${HOST_DIRECTORY}/target/keyboard-host.jar`];
 const SOURCE_HASH_PATH = `${HOST_DIRECTORY}/target/sources.sha256`;
 
 function hashSources(): string {
@@ -42,12 +44,12 @@ export async function runMavenBuild(mavenArguments: string[], output: Writable, 
 export async function buildHost(signal?: AbortSignal): Promise<void> {
   if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === hashSources()) return;
   console.error('Compiling the Kotlin keyboard...');
-  await runMavenBuild(['--quiet', 'compile'], process.stderr, signal);
+  await runMavenBuild(['--quiet', 'package', '-Dmaven.test.skip'], process.stderr, signal);
 }
 
 /** The arguments of `java` that run `mainClass`, a name relative to the host's package, after `buildHost`. */
 export function getJavaArguments(mainClass: string): string[] {
   const dependencyClasspath = readFileSync(`${HOST_DIRECTORY}/target/classpath.txt`, 'utf8');
-  const classpath = [`${HOST_DIRECTORY}/target/classes`, dependencyClasspath].join(path.delimiter);
+  const classpath = [...JAR_PATHS, dependencyClasspath].join(path.delimiter);
   return ['-Dfile.encoding=UTF-8', '-classpath', classpath, `app.functionkeykeyboard.host.${mainClass}`];
 }
