@@ -10,7 +10,7 @@ const LOG_ARGUMENTS = [
 requireJavaToolchain();
 console.log('Compiling the Kotlin keyboard and its tests...');
 // A -Dtest=PATTERN argument usually matches in only one of the two Maven modules.
-const testArguments = ['test', '-Dsurefire.failIfNoSpecifiedTests=false', ...process.argv.slice(2)];
+const testArguments = ['-Dsurefire.failIfNoSpecifiedTests=false', ...process.argv.slice(2)];
 runMavenBuild([...LOG_ARGUMENTS, ...testArguments], process.stdout).catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;

@@ -30,11 +30,11 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
-/** Runs a Maven phase that includes `compile`, and records which sources it built. */
+/** Runs `mvn package` with `mavenArguments`, and records which sources it built. */
 export async function runMavenBuild(mavenArguments: string[], output: Writable, signal?: AbortSignal): Promise<void> {
   const sourceHash = hashSources();
   rmSync(SOURCE_HASH_PATH, { force: true });
-  const maven = spawn('mvn', mavenArguments, { stdio: ['ignore', output, process.stderr], signal });
+  const maven = spawn('mvn', ['package', ...mavenArguments], { stdio: ['ignore', output, process.stderr], signal });
   const [exitCode] = (await once(maven, 'exit')) as [number | null];
   if (exitCode !== 0) throw new Error(`The Maven build failed with exitCode ${exitCode}.`);
   writeFileSync(SOURCE_HASH_PATH, sourceHash);
@@ -44,7 +44,7 @@ export async function runMavenBuild(mavenArguments: string[], output: Writable, 
 export async function buildHost(signal?: AbortSignal): Promise<void> {
   if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === hashSources()) return;
   console.error('Compiling the Kotlin keyboard...');
-  await runMavenBuild(['--quiet', 'package', '-Dmaven.test.skip'], process.stderr, signal);
+  await runMavenBuild(['--quiet', '-Dmaven.test.skip'], process.stderr, signal);
 }
 
 /** The arguments of `java` that run `mainClass`, a name relative to the host's package, after `buildHost`. */
